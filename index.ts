@@ -1,0 +1,4 @@
+import { createServices } from '@/platform/create-services';
+import { registerApp } from '@/register-app';
+
+registerApp(createServices());

@@ -1,0 +1,33 @@
+/** Failures that screens explain to the user. `utils/describe-error` holds the wording. */
+export type ErrorCode =
+  | 'aborted'
+  | 'photoMissing'
+  | 'photoUnavailable'
+  | 'photoUnreadable'
+  | 'photoTooLarge'
+  | 'modelUnavailable'
+  | 'workerCrashed'
+  | 'storageFull'
+  | 'encoderUnsupported'
+  | 'encodingFailed'
+  | 'interrupted'
+  | 'permissionDenied';
+
+export class AppError extends Error {
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'AppError';
+    this.code = code;
+  }
+}
+
+export function getErrorCode(error: unknown): ErrorCode | null {
+  return error instanceof AppError ? error.code : null;
+}
+
+/** React Native's AbortSignal has no `throwIfAborted`. */
+export function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new AppError('aborted', 'signal was aborted');
+}

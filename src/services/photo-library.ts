@@ -1,0 +1,79 @@
+import type { Size } from '@/core/geometry/types';
+
+export type PhotoPermission = 'undetermined' | 'denied' | 'limited' | 'granted';
+
+/** `remote` is in iCloud and can be downloaded; `inaccessible` is behind withdrawn access. */
+export type AssetAvailability = 'available' | 'remote' | 'inaccessible' | 'missing';
+
+export interface Album {
+  readonly id: string;
+  readonly title: string;
+  readonly assetCount: number;
+}
+
+export interface LibraryAsset {
+  readonly id: string;
+  /** Sort key in epoch milliseconds, or null when the capture time is unknown. */
+  readonly captureTimeMs: number | null;
+}
+
+export interface Coordinates {
+  readonly latitude: number;
+  readonly longitude: number;
+}
+
+/** The size is that of the upright photo. */
+export interface AssetMetadata extends Size {
+  /** Wall-clock time at the capture's location: `2024-05-31T23:30:00`. */
+  readonly takenAt: string | null;
+  readonly gps: Coordinates | null;
+}
+
+export interface AssetQuery {
+  /** Null selects the whole library. */
+  readonly albumId: string | null;
+  readonly offset: number;
+  readonly limit: number;
+  readonly order: 'newestFirst' | 'oldestFirst';
+  /** Inclusive bounds of `captureTimeMs`. */
+  readonly timeRange?: { readonly startMs: number; readonly endMs: number };
+}
+
+export interface ImportResult {
+  readonly assets: readonly LibraryAsset[];
+  readonly failures: readonly {
+    readonly fileName: string;
+    readonly reason: 'empty' | 'notImage' | 'corrupt' | 'tooLarge' | 'storageFull';
+  }[];
+}
+
+/** Present where the app keeps its own copies of photos, that is, in a browser. */
+export interface PhotoImporter {
+  importFiles(
+    files: readonly File[],
+    options?: { signal?: AbortSignal; onProgress?(finishedCount: number): void },
+  ): Promise<ImportResult>;
+  removeAssets(assetIds: readonly string[]): Promise<void>;
+  getByteCount(): Promise<number>;
+}
+
+export interface PhotoLibrary {
+  readonly importer: PhotoImporter | null;
+  getPermission(): Promise<PhotoPermission>;
+  requestPermission(): Promise<PhotoPermission>;
+  /** Opens the system's selection of photos under limited access. */
+  manageLimitedAccess(): Promise<void>;
+  listAlbums(): Promise<Album[]>;
+  /** A page shorter than `limit` is the last one. */
+  listAssets(query: AssetQuery): Promise<LibraryAsset[]>;
+  /** Returns a URI for expo-image that is cheap to show in a grid. */
+  getThumbnailUri(assetId: string): Promise<string>;
+  /** May read or download the original: keep it out of grids. */
+  getMetadata(assetId: string): Promise<AssetMetadata>;
+  /** Returns one value for each id, in order. */
+  getAvailability(assetIds: readonly string[]): Promise<AssetAvailability[]>;
+  /** Makes a `remote` photo available. Rejects with `photoUnavailable`. */
+  downloadAsset(assetId: string): Promise<void>;
+  /** Returns the function that unsubscribes. */
+  subscribeToChanges(listener: () => void): () => void;
+}

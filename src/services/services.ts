@@ -1,0 +1,32 @@
+import type { ComponentType } from 'react';
+
+import type { CacheStore } from '@/core/cache-store';
+import type { VideoFileStore, VideoWriter } from '@/core/export/types';
+import type { Size } from '@/core/geometry/types';
+import type { SubjectRecognizer } from '@/core/recognition/types';
+import type { ImageLookup, Rasterizer } from '@/core/scene/rasterizer';
+import type { Scene } from '@/core/scene/types';
+
+import type { KeyValueStore } from './key-value-store';
+import type { PhotoLibrary } from './photo-library';
+
+export interface SceneViewProps {
+  readonly scene: Scene;
+  /** Called only during the commit that changes a prop; the view keeps no image afterwards. */
+  readonly getImage: ImageLookup;
+  /** Layout size in points. The scene is scaled to it. */
+  readonly size: Size;
+}
+
+/** Everything that differs between platforms. An entry point passes it to `registerApp`. */
+export interface Services {
+  readonly createId: () => string;
+  readonly keyValueStore: KeyValueStore;
+  readonly cacheStore: CacheStore;
+  readonly photoLibrary: PhotoLibrary;
+  readonly rasterizer: Rasterizer;
+  readonly SceneView: ComponentType<SceneViewProps>;
+  readonly subjectRecognizer: SubjectRecognizer;
+  readonly videoWriter: VideoWriter;
+  readonly videoFileStore: VideoFileStore;
+}

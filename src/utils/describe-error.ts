@@ -1,0 +1,22 @@
+import { type ErrorCode, getErrorCode } from '@/core/errors';
+
+const MESSAGES: Record<ErrorCode, string> = {
+  aborted: 'Cancelled.',
+  photoMissing: 'A photo is no longer in your library.',
+  photoUnavailable: 'A photo couldn’t be loaded. Check your connection and photo access.',
+  photoUnreadable: 'A photo is damaged or in a format that can’t be opened.',
+  photoTooLarge: 'A photo is larger than 250 megapixels.',
+  modelUnavailable: 'Automatic alignment couldn’t start. Try again, or place the markers yourself.',
+  workerCrashed: 'That stopped unexpectedly. Close other apps or tabs and try again.',
+  storageFull: 'Not enough space. Free up some storage and try again.',
+  encoderUnsupported: 'This device can’t make a video with these settings.',
+  encodingFailed: 'The video couldn’t be made. Try again, or choose a lower resolution.',
+  interrupted: 'That was interrupted. Keep Beatlock open and try again.',
+  permissionDenied: 'Beatlock doesn’t have permission for that. You can allow it in Settings.',
+};
+
+/** Returns user-facing text for any thrown value. Exception text never reaches a screen. */
+export function describeError(error: unknown): string {
+  const code = getErrorCode(error);
+  return code ? MESSAGES[code] : 'Something went wrong. Please try again.';
+}
