@@ -1,0 +1,52 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+
+import { getSkiaExports } from '@shopify/react-native-skia/lib/commonjs/headless';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb';
+import sharp from 'sharp';
+
+import { AppError } from '@/core/errors';
+import { loadTypefaces } from '@/platform/native/skia/load-typefaces';
+import {
+  createSkiaRasterizer,
+  type PhotoDecoder,
+  type SkiaRasterizer,
+} from '@/platform/native/skia/rasterizer';
+import type { SkiaApi } from '@/platform/native/skia/types';
+
+const FONT_PATHS = {
+  medium: require.resolve('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf'),
+  bold: require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'),
+};
+
+/** Stands in for the system decoder of a phone, including its intermediate JPEG. */
+const decodePhotoFile: PhotoDecoder = async (filePath, maxSize) => {
+  if (!existsSync(filePath)) throw new AppError('photoMissing', `no file at ${filePath}`);
+  try {
+    const image = sharp(filePath, { autoOrient: true, failOn: 'error' });
+    const side = Math.round(maxSize);
+    return {
+      originalSize: (await image.metadata()).autoOrient,
+      jpegBytes: await image
+        .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+        .jpeg({ quality: 95, optimiseCoding: false })
+        .toBuffer(),
+    };
+  } catch (cause) {
+    throw new AppError('photoUnreadable', `cannot decode ${filePath}`, { cause });
+  }
+};
+
+/** Returns the phones' rasterizer on CanvasKit. An `assetId` is a file path. */
+export async function createNodeRasterizer(): Promise<SkiaRasterizer> {
+  await LoadSkiaWeb();
+  // The headless build declares the same types a second time.
+  const skia = getSkiaExports().Skia as unknown as SkiaApi;
+  const typefaces = await loadTypefaces(skia, (fontWeight) => readFile(FONT_PATHS[fontWeight]));
+  return createSkiaRasterizer({
+    skia,
+    decodePhoto: decodePhotoFile,
+    getTypefaces: async () => typefaces,
+    runWorklet: async (worklet, ...parameters) => worklet(...parameters),
+  });
+}
