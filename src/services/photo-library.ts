@@ -1,4 +1,5 @@
 import type { Size } from '@/core/geometry/types';
+import type { Coordinates } from '@/core/photo/metadata';
 
 export type PhotoPermission = 'undetermined' | 'denied' | 'limited' | 'granted';
 
@@ -15,11 +16,6 @@ export interface LibraryAsset {
   readonly id: string;
   /** Sort key in epoch milliseconds, or null when the capture time is unknown. */
   readonly captureTimeMs: number | null;
-}
-
-export interface Coordinates {
-  readonly latitude: number;
-  readonly longitude: number;
 }
 
 /** The size is that of the upright photo. */
@@ -39,16 +35,20 @@ export interface AssetQuery {
   readonly timeRange?: { readonly startMs: number; readonly endMs: number };
 }
 
+export interface ImportFailure {
+  readonly fileName: string;
+  readonly reason: 'empty' | 'notImage' | 'corrupt' | 'tooLarge' | 'storageFull' | 'interrupted';
+}
+
 export interface ImportResult {
+  /** In the order of the files. Files with equal content have the same id. */
   readonly assets: readonly LibraryAsset[];
-  readonly failures: readonly {
-    readonly fileName: string;
-    readonly reason: 'empty' | 'notImage' | 'corrupt' | 'tooLarge' | 'storageFull';
-  }[];
+  readonly failures: readonly ImportFailure[];
 }
 
 /** Present where the app keeps its own copies of photos, that is, in a browser. */
 export interface PhotoImporter {
+  /** A directory in `webkitRelativePath` becomes an album. After an abort, returns what is done. */
   importFiles(
     files: readonly File[],
     options?: { signal?: AbortSignal; onProgress?(finishedCount: number): void },
@@ -67,7 +67,7 @@ export interface PhotoLibrary {
   /** A page shorter than `limit` is the last one. */
   listAssets(query: AssetQuery): Promise<LibraryAsset[]>;
   /** Returns a URI for expo-image that is cheap to show in a grid. */
-  getThumbnailUri(assetId: string): Promise<string>;
+  getThumbnailUri(assetId: string, signal?: AbortSignal): Promise<string>;
   /** May read or download the original: keep it out of grids. */
   getMetadata(assetId: string): Promise<AssetMetadata>;
   /** Returns one value for each id, in order. */

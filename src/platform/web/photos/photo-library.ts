@@ -1,0 +1,57 @@
+import type { CacheStore } from '@/core/cache-store';
+import { throwIfAborted } from '@/core/errors';
+import type { PhotoLibrary } from '@/services/photo-library';
+
+import { getPhotoDatabase, listAlbums, listAssets, readPhotoRecord } from './photo-database';
+import { createPhotoImporter } from './photo-importer';
+import { createPhotoWorkerPool } from './photo-worker-pool';
+import { getThumbnailKey } from './thumbnail-key';
+
+const CHANNEL_NAME = 'beatlock-photos';
+
+/** Unlike an object URL, a data URL is freed together with the cell that shows it. */
+function encodeDataUrl(jpegBytes: Uint8Array): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(new Blob([jpegBytes as Uint8Array<ArrayBuffer>], { type: 'image/jpeg' }));
+  });
+}
+
+/** The photos that the user added, kept in IndexedDB. A browser needs no permission for them. */
+export function createPhotoLibrary(cacheStore: CacheStore): PhotoLibrary {
+  const pool = createPhotoWorkerPool();
+  // A message reaches every other channel object of this name, in this tab and in others.
+  const publisher = new BroadcastChannel(CHANNEL_NAME);
+
+  return {
+    importer: createPhotoImporter(pool, cacheStore, () => publisher.postMessage('change')),
+    getPermission: async () => 'granted',
+    requestPermission: async () => 'granted',
+    manageLimitedAccess: async () => undefined,
+    listAlbums,
+    listAssets,
+    async getThumbnailUri(assetId, signal) {
+      const bytes =
+        (await cacheStore.read(getThumbnailKey(assetId))) ??
+        (await pool.runTask(async (api) => {
+          throwIfAborted(signal);
+          return api.createThumbnail(assetId);
+        }));
+      return encodeDataUrl(bytes);
+    },
+    getMetadata: async (assetId) => (await readPhotoRecord('assets', assetId)).metadata,
+    async getAvailability(assetIds) {
+      const { store } = (await getPhotoDatabase()).transaction('assets');
+      const keys = await Promise.all(assetIds.map((assetId) => store.getKey(assetId)));
+      return keys.map((key) => (key === undefined ? 'missing' : 'available'));
+    },
+    downloadAsset: async () => undefined,
+    subscribeToChanges(listener) {
+      const subscriber = new BroadcastChannel(CHANNEL_NAME);
+      subscriber.onmessage = () => listener();
+      return () => subscriber.close();
+    },
+  };
+}

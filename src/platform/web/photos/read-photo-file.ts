@@ -1,0 +1,59 @@
+import type { Size } from '@/core/geometry/types';
+import {
+  detectImageFormat,
+  hasP3Primaries,
+  isWellFormedJpeg,
+  SIGNATURE_BYTE_COUNT,
+} from '@/core/photo/file-format';
+import { readFileTags } from '@/core/photo/file-tags';
+import { MAX_PHOTO_PIXEL_COUNT } from '@/core/photo/metadata';
+import type { ImportFailure } from '@/services/photo-library';
+
+import { convertHeic } from './convert-heic';
+import type { StoredPhoto } from './photo-database';
+
+const MAX_FILE_BYTE_COUNT = 500_000_000;
+
+export class ImportError extends Error {
+  readonly reason: ImportFailure['reason'];
+
+  constructor(reason: ImportFailure['reason']) {
+    super(`file was refused with reason ${reason}`);
+    this.reason = reason;
+  }
+}
+
+/** Checks the first bytes before it reads the rest, so that a large video is refused at once. */
+export async function readImageBytes(file: Blob): Promise<Uint8Array<ArrayBuffer>> {
+  if (file.size === 0) throw new ImportError('empty');
+  const header = new Uint8Array(await file.slice(0, SIGNATURE_BYTE_COUNT).arrayBuffer());
+  if (!detectImageFormat(header)) throw new ImportError('notImage');
+  if (file.size > MAX_FILE_BYTE_COUNT) throw new ImportError('tooLarge');
+  return new Uint8Array(await file.arrayBuffer());
+}
+
+/** Validates an image file, and returns it in a format that this browser decodes. */
+export async function preparePhoto(bytes: Uint8Array<ArrayBuffer>): Promise<StoredPhoto> {
+  const format = detectImageFormat(bytes);
+  const { size, takenAt, gps, hasP3Profile } = readFileTags(bytes.buffer);
+  if (size && size.width * size.height > MAX_PHOTO_PIXEL_COUNT) throw new ImportError('tooLarge');
+  const createPhoto = (blob: Blob, { width, height }: Size): StoredPhoto => ({
+    blob,
+    metadata: { width, height, takenAt, gps },
+  });
+
+  const original = new Blob([bytes], { type: `image/${format}` });
+  if (format === 'jpeg' && size && isWellFormedJpeg(bytes)) return createPhoto(original, size);
+  try {
+    const bitmap = await createImageBitmap(original);
+    const photo = createPhoto(original, bitmap);
+    bitmap.close();
+    return photo;
+  } catch (error) {
+    // Only Safari decodes HEIC. Elsewhere a decode takes seconds, so it is done once, here.
+    if (format !== 'heic') throw error;
+    const colorSpace = hasP3Profile || hasP3Primaries(bytes) ? 'display-p3' : 'srgb';
+    const converted = await convertHeic(original, colorSpace);
+    return createPhoto(converted.blob, converted.size);
+  }
+}
