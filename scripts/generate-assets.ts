@@ -1,9 +1,14 @@
 // Runs after `npm ci`. Writes the ignored files in assets/generated and public/generated.
 import { cpSync, mkdirSync } from 'node:fs';
 
+import { copyOnnxRuntime } from './assets/copy-onnx-runtime';
+import { generateFaceModels } from './assets/generate-face-models';
+
 async function generateAssets(): Promise<void> {
   mkdirSync('assets/generated', { recursive: true });
   mkdirSync('public/generated', { recursive: true });
+  generateFaceModels();
+  copyOnnxRuntime();
   // Expo serves only the public directory beside the entry's package.json.
   cpSync('public', 'dev/public', { recursive: true });
 }
