@@ -1,6 +1,8 @@
 // Runs after `npm ci`. Writes the ignored files in assets/generated and public/generated.
 import { cpSync, mkdirSync } from 'node:fs';
 
+import { copyHeicDecoder } from './assets/heic-decoder';
+
 import { copyOnnxRuntime } from './assets/copy-onnx-runtime';
 import { generateFaceModels } from './assets/generate-face-models';
 
@@ -9,6 +11,7 @@ async function generateAssets(): Promise<void> {
   mkdirSync('public/generated', { recursive: true });
   generateFaceModels();
   copyOnnxRuntime();
+  copyHeicDecoder();
   // Expo serves only the public directory beside the entry's package.json.
   cpSync('public', 'dev/public', { recursive: true });
 }
