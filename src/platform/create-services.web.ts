@@ -5,6 +5,8 @@ import type { Services } from '@/services/services';
 import { createCacheStore } from './web/cache-store';
 import { createKeyValueStore } from './web/key-value-store';
 import { createPhotoLibrary } from './web/photos/photo-library';
+import { createPooledRasterizer } from './web/scene/pooled-rasterizer';
+import { SceneView } from './web/scene/scene-view';
 
 export function createServices(): Services {
   const cacheStore = createCacheStore();
@@ -13,5 +15,7 @@ export function createServices(): Services {
     keyValueStore: createKeyValueStore(),
     cacheStore,
     photoLibrary: createPhotoLibrary(cacheStore),
+    rasterizer: createPooledRasterizer(),
+    SceneView,
   };
 }
