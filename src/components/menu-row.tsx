@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+import { Icon, type IconName } from './icon';
+import { ThemedText } from './themed-text';
+import { Touchable } from './touchable';
+
+export interface MenuItem {
+  readonly label: string;
+  /** Secondary text at the trailing edge, such as a count. */
+  readonly value?: string;
+  readonly icon?: IconName;
+  readonly isSelected?: boolean;
+  readonly isDestructive?: boolean;
+  readonly disabled?: boolean;
+  onPress(): void;
+}
+
+interface MenuRowProps {
+  readonly item: MenuItem;
+  readonly hasSeparator: boolean;
+  onPress(): void;
+}
+
+export function MenuRow({ item, hasSeparator, onPress }: MenuRowProps): ReactElement {
+  const { colors } = useTheme();
+  const color = item.isDestructive ? 'dangerText' : 'text';
+  const icon = item.isSelected ? 'check' : item.icon;
+  return (
+    <Touchable
+      role="menuitem"
+      aria-current={item.isSelected}
+      accessibilityState={{ selected: item.isSelected }}
+      disabled={item.disabled}
+      onPress={onPress}
+      style={[styles.row, hasSeparator && styles.separator, { borderColor: colors.control }]}
+      pressedStyle={{ backgroundColor: colors.surfacePressed }}>
+      <ThemedText color={color} numberOfLines={2} style={styles.label}>
+        {item.label}
+      </ThemedText>
+      {item.value ? (
+        <ThemedText variant="footnote" color="textSecondary" isTabular>
+          {item.value}
+        </ThemedText>
+      ) : null}
+      {icon && <Icon name={icon} size={18} color={color} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    outlineOffset: -3,
+  },
+  separator: { borderTopWidth: StyleSheet.hairlineWidth },
+  label: { flex: 1 },
+});

@@ -1,0 +1,74 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Platform, ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MIN_TARGET_SIZE } from '@/constants/theme';
+
+import { FloatingPanel } from './floating-panel';
+import { getMenuPosition, type MenuAnchor } from './menu-position';
+import { type MenuItem, MenuRow } from './menu-row';
+import { ModalLayer } from './modal-layer';
+
+export type { MenuItem };
+
+interface MenuProps {
+  readonly items: readonly MenuItem[];
+  /** The accessible name. */
+  readonly label?: string;
+  /** Style of the view around the trigger. */
+  readonly style?: StyleProp<ViewStyle>;
+  renderTrigger(openMenu: () => void): ReactNode;
+}
+
+export function Menu({ items, label = 'Menu', style, renderTrigger }: MenuProps): ReactElement {
+  const windowFrame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const [anchorView, setAnchorView] = useState<View | null>(null);
+  const [anchor, setAnchor] = useState<MenuAnchor | null>(null);
+  const [pendingItem, setPendingItem] = useState<MenuItem | null>(null);
+
+  function openMenu(): void {
+    anchorView?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
+  }
+
+  function closeMenu(): void {
+    setAnchor(null);
+    setPendingItem(null);
+  }
+
+  function runItem(item: MenuItem): void {
+    closeMenu();
+    item.onPress();
+  }
+
+  // iOS cannot present a dialog or share sheet until this modal is dismissed.
+  const selectItem = Platform.OS === 'ios' ? setPendingItem : runItem;
+
+  return (
+    <View ref={setAnchorView} collapsable={false} style={style}>
+      {renderTrigger(openMenu)}
+      {anchor && (
+        <ModalLayer
+          label={label}
+          visible={!pendingItem}
+          onClose={closeMenu}
+          onBackdropPress={closeMenu}
+          onDismiss={() => pendingItem && runItem(pendingItem)}>
+          <FloatingPanel
+            style={getMenuPosition(anchor, items.length * MIN_TARGET_SIZE, windowFrame, insets)}>
+            <ScrollView role="menu" aria-label={label} alwaysBounceVertical={false}>
+              {items.map((item, index) => (
+                <MenuRow
+                  key={index}
+                  item={item}
+                  hasSeparator={index > 0}
+                  onPress={() => selectItem(item)}
+                />
+              ))}
+            </ScrollView>
+          </FloatingPanel>
+        </ModalLayer>
+      )}
+    </View>
+  );
+}

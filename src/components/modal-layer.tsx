@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, type ModalProps, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+interface ModalLayerProps extends Pick<ModalProps, 'visible' | 'onShow' | 'onDismiss'> {
+  /** The accessible name. */
+  readonly label: string;
+  readonly backdropColor?: string;
+  readonly children: ReactNode;
+  /** Called by Escape, Android's Back and the screen reader's escape gesture. */
+  onClose(): void;
+  onBackdropPress?(): void;
+}
+
+/** Covers the window and traps focus. Dialogs and menus are built on it. */
+export function ModalLayer({
+  label,
+  backdropColor,
+  children,
+  onClose,
+  onBackdropPress,
+  ...modalProps
+}: ModalLayerProps): ReactElement {
+  return (
+    <Modal
+      {...modalProps}
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}>
+      {/* On Android a modal is a separate window, which needs its own gesture root. */}
+      <GestureHandlerRootView style={styles.root} onAccessibilityEscape={onClose}>
+        {/* A Pressable would take the initial focus from the content. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={(event) => {
+            // Keeps a browser from sending the tap's click to the element behind the backdrop.
+            event.preventDefault();
+            onBackdropPress?.();
+          }}
+          style={[StyleSheet.absoluteFill, { backgroundColor: backdropColor }]}
+        />
+        {children}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

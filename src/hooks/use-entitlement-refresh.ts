@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useStores } from '@/stores/stores-context';
+
+/** Refreshes the entitlement on return to the foreground and when the cached one expires. */
+export function useEntitlementRefresh(): void {
+  const { validUntilMs, refreshEntitlement } = useStore(useStores().entitlement);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') void refreshEntitlement();
+    });
+    return () => subscription.remove();
+  }, [refreshEntitlement]);
+
+  useEffect(() => {
+    if (validUntilMs === null) return;
+    // The extra second covers a timer that fires early.
+    const timeout = setTimeout(refreshEntitlement, validUntilMs - Date.now() + 1000);
+    return () => clearTimeout(timeout);
+  }, [validUntilMs, refreshEntitlement]);
+}
