@@ -20,7 +20,7 @@ const anchorsSchema = z
   .check(z.refine(([left, right]) => left[0] !== right[0] || left[1] !== right[1]));
 const activeStatusSchema = z.enum(['pending', 'auto', 'needsReview', 'manual', 'failed']);
 
-const photoSchema = z.object({
+export const photoSchema = z.object({
   id: z.string(),
   assetId: z.string(),
   /** Upright size of the original in pixels. */
@@ -30,6 +30,8 @@ const photoSchema = z.object({
   alignStatus: z.union([activeStatusSchema, z.literal('skipped')]),
   /** Present while `alignStatus` is `skipped`. */
   statusBeforeSkip: z.optional(activeStatusSchema),
+  /** Marks a `manual` photo from Accept all, which must not serve as an identity reference. */
+  isBulkAccepted: z.optional(z.boolean()),
   anchors: z.nullable(anchorsSchema),
   /** Wall-clock time at the capture's location, without an offset: `2024-05-31T23:30:00`. */
   takenAt: z.nullable(z.string()),

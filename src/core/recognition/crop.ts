@@ -1,5 +1,6 @@
 import { invertMatrix, multiplyMatrices } from '../geometry/matrix';
 import type { Matrix, Point, Size } from '../geometry/types';
+import { createImageScene } from '../scene/image-scene';
 import type { RasterImage, Rasterizer } from '../scene/rasterizer';
 import type { Tensor } from './types';
 
@@ -35,11 +36,7 @@ export async function renderCrop(
     0,
   ]);
   const { data } = await rasterizer.renderPixels(
-    {
-      width,
-      height,
-      layers: [{ type: 'image', source: { assetId: '', variant: 'photo' }, matrix }],
-    },
+    createImageScene({ width, height }, matrix),
     () => image,
   );
   return { data, dims: [1, height, width, 4] };

@@ -1,0 +1,134 @@
+import pLimit from 'p-limit';
+
+import { getErrorCode, throwIfAborted } from '../errors';
+import { deriveFromProxy, type ImageContext } from '../preview/proxy';
+import type { AlignedPhoto } from '../project/photos';
+import { createImageScene } from '../scene/image-scene';
+import { getAlignmentMatrix } from '../scene/placement';
+import type { RasterImage, Rasterizer } from '../scene/rasterizer';
+import type { Scene } from '../scene/types';
+
+/** Side of the luma grid of a whole photo. */
+export const GRID_SIZE = 16;
+const SUBJECT_CROP_SIZE = 48;
+const LOAD_CONCURRENCY = 3;
+
+/** Luma values are in 0..255. */
+export interface PhotoStatistics {
+  readonly subjectLuma: number;
+  /** Mean absolute Laplacian around the subject, in arbitrary units. */
+  readonly sharpness: number;
+  readonly lumaGrid: Uint8Array;
+}
+
+/** Statistics by photo id. */
+export type StatisticsMap = ReadonlyMap<string, PhotoStatistics>;
+
+export function computeLuma(red: number, green: number, blue: number): number {
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+async function renderLuma(
+  rasterizer: Rasterizer,
+  scene: Scene,
+  image: RasterImage,
+): Promise<Uint8ClampedArray> {
+  const { data } = await rasterizer.renderPixels(scene, () => image);
+  return new Uint8ClampedArray(data.length / 4).map((_, index) =>
+    computeLuma(data[4 * index]!, data[4 * index + 1]!, data[4 * index + 2]!),
+  );
+}
+
+/** Returns [subjectLuma, sharpness, ...lumaGrid]. */
+async function measurePhoto(
+  rasterizer: Rasterizer,
+  photo: AlignedPhoto,
+  proxy: RasterImage,
+): Promise<Uint8Array> {
+  const side = SUBJECT_CROP_SIZE;
+  // The crop is two anchor distances wide, and mostly below the anchors, where a face is.
+  const matrix = getAlignmentMatrix({ ...photo, rotation: 0 }, [side / 2, side * 0.4], side / 2);
+  const crop = await renderLuma(
+    rasterizer,
+    createImageScene({ width: side, height: side }, matrix),
+    proxy,
+  );
+  const grid = await renderLuma(
+    rasterizer,
+    createImageScene({ width: GRID_SIZE, height: GRID_SIZE }),
+    proxy,
+  );
+  let [lumaSum, laplacianSum, pixelCount] = [0, 0, 0];
+  for (let row = 1; row < side - 1; row++) {
+    for (let index = row * side + 1; index < (row + 1) * side - 1; index++) {
+      const luma = crop[index]!;
+      // Pixels outside the photo are black.
+      if (luma === 0) continue;
+      pixelCount++;
+      lumaSum += luma;
+      laplacianSum += Math.abs(
+        4 * luma - crop[index - 1]! - crop[index + 1]! - crop[index - side]! - crop[index + side]!,
+      );
+    }
+  }
+  return new Uint8Array(
+    Uint8ClampedArray.of(lumaSum / pixelCount, (4 * laplacianSum) / pixelCount, ...grid),
+  );
+}
+
+// Photos are immutable, so an entry is valid for as long as its photo object exists.
+const statisticsByPhoto = new WeakMap<AlignedPhoto, PhotoStatistics>();
+
+async function loadStatistics(context: ImageContext, photo: AlignedPhoto): Promise<void> {
+  try {
+    const bytes = await deriveFromProxy(
+      context,
+      { namespace: 'statistics', assetId: photo.assetId, variant: photo.anchors.flat().join('_') },
+      (proxy) => measurePhoto(context.rasterizer, photo, proxy),
+    );
+    statisticsByPhoto.set(photo, {
+      subjectLuma: bytes[0]!,
+      sharpness: bytes[1]!,
+      lumaGrid: bytes.subarray(2),
+    });
+  } catch (error) {
+    if (!getErrorCode(error)?.startsWith('photo')) throw error;
+  }
+}
+
+export interface StatisticsOptions {
+  readonly signal?: AbortSignal;
+  onProgress?(fraction: number): void;
+}
+
+/** Returns the statistics that are in memory, without loading any. */
+export function getLoadedStatistics(photos: readonly AlignedPhoto[]): StatisticsMap {
+  const statisticsById = new Map<string, PhotoStatistics>();
+  for (const photo of photos) {
+    const statistics = statisticsByPhoto.get(photo);
+    if (statistics) statisticsById.set(photo.id, statistics);
+  }
+  return statisticsById;
+}
+
+/** A photo that cannot be decoded has no entry in the result. */
+export async function loadAllStatistics(
+  context: ImageContext,
+  photos: readonly AlignedPhoto[],
+  { signal, onProgress }: StatisticsOptions = {},
+): Promise<StatisticsMap> {
+  const unloadedPhotos = photos.filter((photo) => !statisticsByPhoto.has(photo));
+  let loadedCount = photos.length - unloadedPhotos.length;
+  const runLimited = pLimit(LOAD_CONCURRENCY);
+  await Promise.all(
+    unloadedPhotos.map((photo) =>
+      runLimited(async () => {
+        if (signal?.aborted) return;
+        await loadStatistics(context, photo);
+        onProgress?.(++loadedCount / photos.length);
+      }),
+    ),
+  );
+  throwIfAborted(signal);
+  return getLoadedStatistics(photos);
+}
