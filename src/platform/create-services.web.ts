@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 import { createCacheStore } from './web/cache-store';
 import { createKeyValueStore } from './web/key-value-store';
 import { createPhotoLibrary } from './web/photos/photo-library';
+import { createPooledRecognizer } from './web/recognition/pooled-recognizer';
 import { createPooledRasterizer } from './web/scene/pooled-rasterizer';
 import { SceneView } from './web/scene/scene-view';
 
@@ -17,5 +18,6 @@ export function createServices(): Services {
     photoLibrary: createPhotoLibrary(cacheStore),
     rasterizer: createPooledRasterizer(),
     SceneView,
+    subjectRecognizer: createPooledRecognizer(),
   };
 }

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import type { CacheKey } from '../cache-store';
 import { throwIfAborted } from '../errors';
+import { PROXY_SIZE, storeProxy } from '../preview/proxy';
 import type { DecodedPhoto } from '../scene/rasterizer';
 import { decodeDetection, encodeDetection } from './detection-codec';
 import { createPersonDetector } from './person/create-person-detector';
@@ -49,7 +50,15 @@ export function createSubjectRecognizer(context: DetectorContext): SubjectRecogn
       return photo;
     }
     try {
-      return await detectors[request.subjectType](request, loadPhoto);
+      const detection = await detectors[request.subjectType](request, loadPhoto);
+      const largestMaxSize = Math.max(...photosByMaxSize.keys());
+      const { width, height } = detection.photoSize;
+      const canSaveDecode = largestMaxSize >= PROXY_SIZE && Math.max(width, height) > PROXY_SIZE;
+      // The preview then never decodes the original. Most screened photos are never previewed.
+      if (canSaveDecode && request.effort !== 'screening') {
+        await storeProxy(context, request.assetId, await photosByMaxSize.get(largestMaxSize)!);
+      }
+      return detection;
     } finally {
       for (const result of await Promise.allSettled(photosByMaxSize.values())) {
         if (result.status === 'fulfilled') result.value.dispose();
@@ -57,20 +66,28 @@ export function createSubjectRecognizer(context: DetectorContext): SubjectRecogn
     }
   }
 
-  async function readCachedDetection(key: CacheKey): Promise<Detection | null> {
-    const bytes = await cacheStore.read(key);
+  async function readDetection(request: DetectionRequest): Promise<Detection | null> {
+    const bytes = await cacheStore.read(getCacheKey(request));
     return bytes && decodeDetection(bytes);
+  }
+
+  /** `screening` and `standard` share their results, except when screening rejected the photo. */
+  async function findCachedDetection(request: DetectionRequest): Promise<Detection | null> {
+    const detection = await readDetection(request);
+    if (detection || request.effort === 'thorough') return detection;
+    if (request.effort === 'screening') return readDetection({ ...request, effort: 'standard' });
+    const screened = await readDetection({ ...request, effort: 'screening' });
+    return screened?.candidates.length ? screened : null;
   }
 
   return {
     concurrency: 1,
     async detect(request, signal) {
       throwIfAborted(signal);
-      const key = getCacheKey(request);
-      const cachedDetection = await readCachedDetection(key);
+      const cachedDetection = await findCachedDetection(request);
       if (cachedDetection) return cachedDetection;
       const detection = await runExclusively(runDetector, request, signal);
-      await cacheStore.write(key, encodeDetection(detection));
+      await cacheStore.write(getCacheKey(request), encodeDetection(detection));
       return detection;
     },
   };

@@ -70,13 +70,19 @@ export interface SubjectMatch {
   readonly confidence: number;
 }
 
+/** A known appearance of the subject. */
+export interface SubjectReference extends Pick<Candidate, 'embedding' | 'species'> {
+  /** The other candidates in the same photo, which are therefore not the subject. */
+  readonly otherCandidates?: readonly Candidate[];
+}
+
 /**
  * Selects the subject among `candidates`, or returns null when none can be it.
  * `references[0]` is the user's choice; the others were accepted in photos near in date.
  */
 export type SubjectMatcher = (
   candidates: readonly Candidate[],
-  references: readonly Pick<Candidate, 'embedding' | 'species'>[],
+  references: readonly SubjectReference[],
 ) => SubjectMatch | null;
 
 export interface SubjectRecognizer {

@@ -1,0 +1,111 @@
+import * as z from 'zod/mini';
+import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { getSubjectKey } from '@/core/project/alignment-edits';
+import type { Project } from '@/core/project/schema';
+import { guardAgainstCrashes, type GuardedRecognizer } from '@/core/recognition/queue/crash-guard';
+import {
+  createRecognitionQueue,
+  type RecognitionProgress,
+  type RecognitionQueue,
+} from '@/core/recognition/queue/recognition-queue';
+import { createStoredValue } from '@/db/stored-value';
+import type { Services } from '@/services/services';
+
+import type { ProjectState, ProjectStore } from './project-store';
+
+export interface RecognitionState {
+  /** A project has no entry while none of its photos is being recognised. */
+  readonly progressByProjectId: Readonly<Record<string, RecognitionProgress>>;
+  /** True when a model failed to load. Photos stay pending until `retryRecognition`. */
+  readonly hasModelError: boolean;
+  /** The recognizer for long runs, which skips photos that crash the app. */
+  readonly recognizer: GuardedRecognizer;
+  retryRecognition(): void;
+  /** Defers results for the photo until the returned function is called. */
+  holdPhoto(projectId: string, photoId: string): () => void;
+}
+
+export type RecognitionStore = StoreApi<RecognitionState>;
+
+const CRASH_COUNTS_KEY = 'recognition-crash-counts';
+
+/** Recognises the pending photos of every loaded project in the background. */
+export function createRecognitionStore(
+  { keyValueStore, subjectRecognizer }: Pick<Services, 'keyValueStore' | 'subjectRecognizer'>,
+  projectStore: ProjectStore,
+): RecognitionStore {
+  const crashCounts = createStoredValue(
+    keyValueStore,
+    CRASH_COUNTS_KEY,
+    z.record(z.string(), z.int()),
+  );
+  const recognizer = guardAgainstCrashes(subjectRecognizer, crashCounts);
+  const queues = new Map<string, RecognitionQueue>();
+  const holds = new Set<{ projectId: string; photoId: string }>();
+
+  const store = createStore<RecognitionState>((set) => ({
+    progressByProjectId: {},
+    hasModelError: false,
+    recognizer,
+    retryRecognition() {
+      set({ hasModelError: false });
+      for (const queue of queues.values()) queue.resume();
+    },
+    holdPhoto(projectId, photoId) {
+      const hold = { projectId, photoId };
+      holds.add(hold);
+      return () => {
+        holds.delete(hold);
+        queues.get(projectId)?.deliverResults();
+      };
+    },
+  }));
+
+  function setProgress(projectId: string, progress: RecognitionProgress | null): void {
+    const { [projectId]: previous = null, ...others } = store.getState().progressByProjectId;
+    if (shallow(previous, progress)) return;
+    store.setState({
+      progressByProjectId: progress ? { ...others, [projectId]: progress } : others,
+    });
+  }
+
+  function addQueue(project: Project): RecognitionQueue {
+    const queue = createRecognitionQueue(project, {
+      recognizer,
+      isPhotoHeld: (photoId) =>
+        [...holds].some((hold) => hold.projectId === project.id && hold.photoId === photoId),
+      onResults: (subjectKey, results) =>
+        projectStore.getState().applyRecognitionResults(project.id, subjectKey, results),
+      onProgress: (progress) => setProgress(project.id, progress),
+      onError(error) {
+        console.warn(`recognition stopped for project ${project.id}`, error);
+        store.setState({ hasModelError: true });
+      },
+    });
+    queues.set(project.id, queue);
+    return queue;
+  }
+
+  function syncQueues({ projects }: ProjectState, previousState?: ProjectState): void {
+    if (projects === previousState?.projects) return;
+    for (const [projectId, queue] of queues) {
+      const project = projects[projectId];
+      if (project && getSubjectKey(project) === queue.subjectKey) continue;
+      queues.delete(projectId);
+      queue.dispose();
+    }
+    for (const project of Object.values(projects)) {
+      const queue = queues.get(project.id);
+      if (queue && project.photos === previousState?.projects[project.id]?.photos) continue;
+      (queue ?? addQueue(project)).updateProject(project);
+      // A new project or subject may need other models than the one that failed.
+      if (!queue && store.getState().hasModelError) store.getState().retryRecognition();
+    }
+  }
+
+  projectStore.subscribe(syncQueues);
+  syncQueues(projectStore.getState());
+  return store;
+}
