@@ -43,6 +43,7 @@ export function createRecognitionStore(
   );
   const recognizer = guardAgainstCrashes(subjectRecognizer, crashCounts);
   const queues = new Map<string, RecognitionQueue>();
+  const stoppedProjectIds = new Set<string>();
   const holds = new Set<{ projectId: string; photoId: string }>();
 
   const store = createStore<RecognitionState>((set) => ({
@@ -50,6 +51,7 @@ export function createRecognitionStore(
     hasModelError: false,
     recognizer,
     retryRecognition() {
+      stoppedProjectIds.clear();
       set({ hasModelError: false });
       for (const queue of queues.values()) queue.resume();
     },
@@ -81,6 +83,7 @@ export function createRecognitionStore(
       onProgress: (progress) => setProgress(project.id, progress),
       onError(error) {
         console.warn(`recognition stopped for project ${project.id}`, error);
+        stoppedProjectIds.add(project.id);
         store.setState({ hasModelError: true });
       },
     });
@@ -95,13 +98,14 @@ export function createRecognitionStore(
       if (project && getSubjectKey(project) === queue.subjectKey) continue;
       queues.delete(projectId);
       queue.dispose();
+      if (stoppedProjectIds.delete(projectId)) {
+        store.setState({ hasModelError: stoppedProjectIds.size > 0 });
+      }
     }
     for (const project of Object.values(projects)) {
       const queue = queues.get(project.id);
       if (queue && project.photos === previousState?.projects[project.id]?.photos) continue;
       (queue ?? addQueue(project)).updateProject(project);
-      // A new project or subject may need other models than the one that failed.
-      if (!queue && store.getState().hasModelError) store.getState().retryRecognition();
     }
   }
 

@@ -1,5 +1,6 @@
 import { throwIfAborted } from '../../errors';
 import { getMidpoint } from '../../geometry/point';
+import type { SubjectRef } from '../../project/schema';
 import { SUBJECT_MATCHERS } from '../subject-matchers';
 import { findCandidateAt } from '../subject-ref';
 import {
@@ -29,6 +30,18 @@ export function isConfident(match: SubjectMatch | null): boolean {
   return match !== null && match.confidence >= CONFIDENCE_THRESHOLD;
 }
 
+/** The user chose the subject in this photo, so only the quality of its anchors is in question. */
+function matchChosenPhoto(
+  detection: Detection,
+  { anchors, embedding }: SubjectRef,
+): SubjectMatch | null {
+  const [x, y] = getMidpoint(...anchors);
+  const candidate = embedding
+    ? findCandidateAt(detection, [x, y])
+    : { anchors, box: { x, y, width: 0, height: 0 }, confidence: 1 };
+  return candidate && { candidate, confidence: candidate.confidence };
+}
+
 /**
  * Reports one result for each of `photoIds`. Photos are matched in capture order, outward from the
  * chosen one, and each accepted match becomes a reference for its neighbours: that follows a
@@ -47,8 +60,7 @@ export async function recognizePhotos(
 
   async function findMatch(task: Task, detection: Detection): Promise<SubjectMatch | null> {
     if (task.assetId === subjectRef?.assetId) {
-      const candidate = findCandidateAt(detection, getMidpoint(...subjectRef.anchors));
-      return candidate && { candidate, confidence: candidate.confidence };
+      return matchChosenPhoto(detection, subjectRef);
     }
     const references = await referenceIndex.getReferences(task.timeMs);
     return SUBJECT_MATCHERS[subjectType](detection.candidates, references);
