@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ThemeProvider } from '@/components/theme-provider';
 import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/services-context';
 import { createStores, type Stores } from '@/stores/create-stores';
@@ -21,8 +22,10 @@ export function registerApp(services: Services, { overlay }: AppOptions = {}): S
   registerRootComponent(() => (
     <ServicesContext value={services}>
       <StoresContext value={stores}>
-        <ExpoRoot context={routeContext} />
-        {overlay}
+        <ThemeProvider>
+          <ExpoRoot context={routeContext} />
+          {overlay}
+        </ThemeProvider>
       </StoresContext>
     </ServicesContext>
   ));

@@ -1,6 +1,2 @@
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
-
-export default function RootLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
-}
+export { ErrorScreen as ErrorBoundary } from '@/features/root/error-screen';
+export { RootLayout as default } from '@/features/root/root-layout';

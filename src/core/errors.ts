@@ -11,6 +11,8 @@ export type ErrorCode =
   | 'encoderUnsupported'
   | 'encodingFailed'
   | 'interrupted'
+  | 'billingUnreachable'
+  | 'purchaseCancelled'
   | 'permissionDenied';
 
 export class AppError extends Error {

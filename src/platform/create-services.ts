@@ -6,6 +6,7 @@ import type { Services } from '@/services/services';
 export function createServices(): Services {
   return {
     createId: randomUUID,
+    billing: null,
     // A phone runs one instance of the app, so no other writer exists.
     keyValueStore: { ...AsyncStorage, subscribeToExternalChanges: () => () => undefined },
   };

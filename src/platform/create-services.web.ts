@@ -13,6 +13,7 @@ export function createServices(): Services {
   const cacheStore = createCacheStore();
   return {
     createId: randomUUID,
+    billing: null,
     keyValueStore: createKeyValueStore(),
     cacheStore,
     photoLibrary: createPhotoLibrary(cacheStore),

@@ -7,6 +7,7 @@ import type { SubjectRecognizer } from '@/core/recognition/types';
 import type { ImageLookup, Rasterizer } from '@/core/scene/rasterizer';
 import type { Scene } from '@/core/scene/types';
 
+import type { Billing } from './billing';
 import type { KeyValueStore } from './key-value-store';
 import type { PhotoLibrary } from './photo-library';
 
@@ -21,6 +22,8 @@ export interface SceneViewProps {
 /** Everything that differs between platforms. An entry point passes it to `registerApp`. */
 export interface Services {
   readonly createId: () => string;
+  /** Null until a vendor is chosen: the tier is then free. */
+  readonly billing: Billing | null;
   readonly keyValueStore: KeyValueStore;
   readonly cacheStore: CacheStore;
   readonly photoLibrary: PhotoLibrary;

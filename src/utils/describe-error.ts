@@ -12,6 +12,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   encoderUnsupported: 'This device can’t make a video with these settings.',
   encodingFailed: 'The video couldn’t be made. Try again, or choose a lower resolution.',
   interrupted: 'That was interrupted. Keep Beatlock open and try again.',
+  billingUnreachable: 'The store couldn’t be reached. Check your connection and try again.',
+  purchaseCancelled: 'The purchase was cancelled.',
   permissionDenied: 'Beatlock doesn’t have permission for that. You can allow it in Settings.',
 };
 

@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="description"
+      content="Turn your photos into a beat-synced video with one subject held in place." />
+    <title>Beatlock</title>
+    <style>
+      :root {
+        color-scheme: light dark;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background-color: light-dark(#fff, #000);
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      :where(:focus-visible, [data-focus-ring]:has(:focus-visible)) {
+        outline: 2px solid light-dark(#5145e0, #9aa4ff);
+        outline-offset: 1px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Beatlock needs JavaScript. Turn it on and reload this page.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
