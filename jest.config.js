@@ -23,6 +23,8 @@ module.exports = {
       displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: ['**/*.test.tsx'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/native-setup.js'],
+      transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: createIgnorePatterns([
         ...ES_MODULE_PACKAGES,
         ...REACT_NATIVE_PACKAGES,

@@ -7,7 +7,9 @@ import { AppError } from '@/core/errors';
 import type { Billing } from '@/services/billing';
 
 /** Currencies with 2, 0 and 3 decimals. */
-export const STOREFRONTS = {
+export const CURRENCY_CODES = ['USD', 'EUR', 'JPY', 'KWD'] as const;
+
+const STOREFRONTS = {
   USD: { locale: 'en-US', month: 4.99, year: 29.99 },
   EUR: { locale: 'de-DE', month: 5.99, year: 39.99 },
   JPY: { locale: 'ja-JP', month: 800, year: 5400 },
@@ -19,7 +21,7 @@ const PERIOD_DAY_COUNTS = { month: 30, year: 365 };
 
 export interface FakeBillingState extends Entitlement {
   readonly isTrialEligible: boolean;
-  readonly currencyCode: keyof typeof STOREFRONTS;
+  readonly currencyCode: (typeof CURRENCY_CODES)[number];
   /** `cancelled` fails purchases, and `network` fails every call. */
   readonly failure: 'cancelled' | 'network' | null;
 }
@@ -28,7 +30,7 @@ export interface FakeBilling extends Billing {
   readonly controls: StoreApi<FakeBillingState>;
 }
 
-export const DEFAULT_BILLING_STATE: FakeBillingState = {
+const DEFAULT_BILLING_STATE: FakeBillingState = {
   tier: 'free',
   expiresAt: null,
   isTrialEligible: true,

@@ -1,8 +1,39 @@
 import { createServices } from '@/platform/create-services';
 import { registerApp } from '@/register-app';
+import type { Services } from '@/services/services';
 
+import { createFakeBilling } from './billing.fake';
+import { createDeviceConditions } from './device-conditions';
 import { exposeHarness } from './harness/expose-harness';
+import { BillingSection } from './panel/billing-section';
+import { DevPanel } from './panel/dev-panel';
+import { DeviceSection } from './panel/device-section';
+import { persistControls } from './persist-controls';
 
-const services = createServices();
-const stores = registerApp(services);
-exposeHarness({ services, stores });
+const platformServices = createServices();
+const billing = createFakeBilling({}, (controls) => persistControls('billing', controls));
+const deviceConditions = createDeviceConditions((controls) => persistControls('device', controls));
+
+const services: Services = {
+  ...platformServices,
+  billing,
+  photoLibrary: deviceConditions.wrapPhotoLibrary(platformServices.photoLibrary),
+  videoFileStore: deviceConditions.wrapVideoFileStore(platformServices.videoFileStore),
+  videoWriter: deviceConditions.wrapVideoWriter(platformServices.videoWriter),
+};
+
+const stores = registerApp(services, {
+  overlay: (
+    <DevPanel>
+      <BillingSection controls={billing.controls} />
+      <DeviceSection controls={deviceConditions.controls} />
+    </DevPanel>
+  ),
+});
+
+exposeHarness({
+  services,
+  stores,
+  billingControls: billing.controls,
+  deviceControls: deviceConditions.controls,
+});

@@ -1,14 +1,27 @@
+import type { StoreApi } from 'zustand';
+
+import type { Tier } from '@/core/entitlement/limits';
 import type { Services } from '@/services/services';
 import type { Stores } from '@/stores/create-stores';
+
+import type { FakeBillingState } from '../billing.fake';
+import type { DeviceState } from '../device-conditions';
 
 export interface HarnessContext {
   readonly services: Services;
   readonly stores: Stores;
+  readonly billingControls: StoreApi<FakeBillingState>;
+  readonly deviceControls: StoreApi<DeviceState>;
 }
 
 function createHarness(context: HarnessContext) {
   return {
     ...context,
+    /** Sets the tier of the fake Billing, and resolves once the app has fetched it. */
+    async setTier(tier: Tier): Promise<void> {
+      context.billingControls.setState({ tier, expiresAt: null });
+      await context.stores.entitlement.getState().refreshEntitlement();
+    },
   };
 }
 

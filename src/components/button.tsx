@@ -46,15 +46,14 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { isPending, handlePress } = useAsyncPress(onPress);
+  const { isBusy, handlePress } = useAsyncPress(onPress, isLoading);
   const { fill, content } = VARIANT_COLORS[variant];
-  const isBusy = isLoading || isPending;
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={isBusy ? undefined : handlePress}
+      onPress={handlePress}
       style={[styles.target, style]}>
       <View
         style={[
@@ -92,7 +91,12 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   compactShape: { minHeight: 36, borderRadius: RADIUS.full },
-  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },
 });

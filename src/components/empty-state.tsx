@@ -27,7 +27,12 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <Icon name={icon} size={52} color="textSecondary" />
-      <ThemedText role="heading" aria-level={2} variant="title3" align="center" style={styles.title}>
+      <ThemedText
+        role="heading"
+        aria-level={2}
+        variant="title3"
+        align="center"
+        style={styles.title}>
         {title}
       </ThemedText>
       {message ? (

@@ -26,8 +26,7 @@ export function Pill({
   onPress,
 }: PillProps): ReactElement {
   const { colors } = useTheme();
-  const { isPending, handlePress } = useAsyncPress(onPress);
-  const isBusy = isLoading || isPending;
+  const { isBusy, handlePress } = useAsyncPress(onPress, isLoading);
   const contentColor = isSelected ? 'onAccent' : 'text';
   return (
     <Touchable
@@ -37,7 +36,7 @@ export function Pill({
       accessibilityState={{ selected: isSelected }}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={isBusy ? undefined : handlePress}
+      onPress={handlePress}
       style={[styles.target, style]}>
       <View style={[styles.pill, { backgroundColor: isSelected ? colors.accent : colors.control }]}>
         {isBusy ? (

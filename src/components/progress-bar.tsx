@@ -4,7 +4,11 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-import { getProgressAccessibilityProps, getWholePercent, type ProgressProps } from './progress-props';
+import {
+  getProgressAccessibilityProps,
+  getWholePercent,
+  type ProgressProps,
+} from './progress-props';
 
 interface ProgressBarProps extends ProgressProps {
   readonly style?: StyleProp<ViewStyle>;

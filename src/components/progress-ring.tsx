@@ -4,7 +4,11 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/use-theme';
 
-import { getProgressAccessibilityProps, getWholePercent, type ProgressProps } from './progress-props';
+import {
+  getProgressAccessibilityProps,
+  getWholePercent,
+  type ProgressProps,
+} from './progress-props';
 import { ThemedText } from './themed-text';
 
 const SIZE = 140;

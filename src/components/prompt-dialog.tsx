@@ -39,7 +39,7 @@ export function PromptDialog({
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const trimmedText = text.trim();
 
-  const { isPending, handlePress: submitText } = useAsyncPress(async () => {
+  const { isBusy, handlePress: submitText } = useAsyncPress(async () => {
     const validationMessage = trimmedText ? validate?.(trimmedText) : 'This can’t be empty.';
     setErrorMessage(validationMessage ?? null);
     if (validationMessage) return;
@@ -62,7 +62,7 @@ export function PromptDialog({
           <Button label="Cancel" variant="secondary" onPress={onClose} style={styles.button} />
           <Button
             label={submitLabel}
-            isLoading={isPending}
+            isLoading={isBusy}
             onPress={submitText}
             style={styles.button}
           />

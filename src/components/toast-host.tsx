@@ -70,6 +70,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  toast: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.button },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.button,
+  },
   message: { flexShrink: 1, maxWidth: 440, paddingHorizontal: SPACING.md, paddingVertical: 12 },
 });

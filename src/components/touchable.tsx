@@ -17,7 +17,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A Pressable with the button role and the app's pressed and disabled appearance. */
-export function Touchable({ style, pressedStyle, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  pressedStyle,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"

@@ -2,6 +2,8 @@ import type * as z from 'zod/mini';
 
 import type { KeyValueStore } from '@/services/key-value-store';
 
+import { parseRecord } from './parse-record';
+
 export interface StoredValue<Value> {
   /** Resolves to null when the record is absent, unreadable or invalid. */
   read(): Promise<Value | null>;
@@ -20,8 +22,7 @@ export function createStoredValue<Value>(
   return {
     async read() {
       try {
-        const json = await keyValueStore.getItem(key);
-        return json === null ? null : schema.parse(JSON.parse(json));
+        return parseRecord(schema, await keyValueStore.getItem(key));
       } catch (error) {
         console.warn(`failed to read key "${key}"`, error);
         return null;

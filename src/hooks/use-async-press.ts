@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
 
 interface AsyncPress {
-  readonly isPending: boolean;
+  readonly isBusy: boolean;
   handlePress(): void;
 }
 
-/** Ignores presses while the promise that `onPress` returned is pending. */
-export function useAsyncPress(onPress: () => unknown): AsyncPress {
+/** Ignores presses while `isLoading` is true or the promise that `onPress` returned is pending. */
+export function useAsyncPress(onPress: () => unknown, isLoading = false): AsyncPress {
   const [isPending, setIsPending] = useState(false);
   // A second press can arrive before React commits `isPending`.
   const isPendingRef = useRef(false);
@@ -17,12 +17,12 @@ export function useAsyncPress(onPress: () => unknown): AsyncPress {
   }
 
   function handlePress(): void {
-    if (isPendingRef.current) return;
+    if (isLoading || isPendingRef.current) return;
     const result = onPress();
     if (!(result instanceof Promise)) return;
     updatePending(true);
     void result.finally(() => updatePending(false));
   }
 
-  return { isPending, handlePress };
+  return { isBusy: isLoading || isPending, handlePress };
 }

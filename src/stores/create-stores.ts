@@ -1,11 +1,24 @@
 import type { Services } from '@/services/services';
 
+import { createEntitlementStore, type EntitlementStore } from './entitlement-store';
+import { createProjectStore, type ProjectStore } from './project-store';
+import { createSettingsStore, type SettingsStore } from './settings-store';
 import { createToastStore, type ToastStore } from './toast-store';
 
 export interface Stores {
+  readonly entitlement: EntitlementStore;
+  readonly projects: ProjectStore;
+  readonly settings: SettingsStore;
   readonly toasts: ToastStore;
 }
 
-export function createStores(_services: Services): Stores {
-  return { toasts: createToastStore() };
+export function createStores(services: Services): Stores {
+  const entitlement = createEntitlementStore(services);
+  const projects = createProjectStore(services, () => entitlement.getState().tier);
+  return {
+    entitlement,
+    projects,
+    settings: createSettingsStore(services),
+    toasts: createToastStore(),
+  };
 }

@@ -1,6 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
+export { formatCount } from '@/core/format-count';
+
 const BYTE_UNITS = ['KB', 'MB', 'GB', 'TB'];
 
 function formatClock(totalSeconds: number): string {
@@ -43,9 +45,4 @@ export function formatByteCount(byteCount: number): string {
     unitIndex += 1;
   }
   return `${Number(value.toFixed(value < 10 ? 1 : 0))} ${BYTE_UNITS[unitIndex]}`;
-}
-
-/** `1 photo`, `2,000 photos` */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
 }
