@@ -6,6 +6,8 @@ import type { Stores } from '@/stores/create-stores';
 
 import type { FakeBillingState } from '../billing.fake';
 import type { DeviceState } from '../device-conditions';
+import { recognizeCases } from './recognize-cases';
+import { waitForRecognition } from './wait-for-recognition';
 
 export interface HarnessContext {
   readonly services: Services;
@@ -22,6 +24,8 @@ function createHarness(context: HarnessContext) {
       context.billingControls.setState({ tier, expiresAt: null });
       await context.stores.entitlement.getState().refreshEntitlement();
     },
+    recognizeCases,
+    waitForRecognition: (projectId: string) => waitForRecognition(context.stores, projectId),
   };
 }
 

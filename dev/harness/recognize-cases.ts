@@ -58,7 +58,11 @@ export async function recognizeCases(
     if (project === 'photoLimit') throw new RangeError(`too many files: ${assetIds.length}`);
     const { photos } = await waitForRecognition({ projects, recognition }, project.id);
     await projects.getState().deleteProject(project.id);
-    return photos.map(({ alignStatus, anchors }) => ({ alignStatus, anchors }));
+    // A project holds a photo once, even when the case lists it twice.
+    const results = new Map(
+      photos.map(({ assetId, alignStatus, anchors }) => [assetId, { alignStatus, anchors }]),
+    );
+    return assetIds.map((assetId) => results.get(assetId)!);
   }
 
   // Cases on one photo run in sequence, so that the later ones find its detection in the cache.
