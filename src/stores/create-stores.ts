@@ -2,12 +2,14 @@ import type { Services } from '@/services/services';
 
 import { createEntitlementStore, type EntitlementStore } from './entitlement-store';
 import { createProjectStore, type ProjectStore } from './project-store';
+import { createRecognitionStore, type RecognitionStore } from './recognition-store';
 import { createSettingsStore, type SettingsStore } from './settings-store';
 import { createToastStore, type ToastStore } from './toast-store';
 
 export interface Stores {
   readonly entitlement: EntitlementStore;
   readonly projects: ProjectStore;
+  readonly recognition: RecognitionStore;
   readonly settings: SettingsStore;
   readonly toasts: ToastStore;
 }
@@ -18,6 +20,7 @@ export function createStores(services: Services): Stores {
   return {
     entitlement,
     projects,
+    recognition: createRecognitionStore(services, projects),
     settings: createSettingsStore(services),
     toasts: createToastStore(),
   };

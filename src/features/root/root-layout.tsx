@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { ToastHost } from '@/components/toast-host';
 import { useEntitlementRefresh } from '@/hooks/use-entitlement-refresh';
+import { useRecognitionLifecycle } from '@/hooks/use-recognition-lifecycle';
 import { useTheme } from '@/hooks/use-theme';
 import { useStores } from '@/stores/stores-context';
 
@@ -24,6 +25,7 @@ export function RootLayout(): ReactElement {
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   useEntitlementRefresh();
+  useRecognitionLifecycle();
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
