@@ -10,6 +10,9 @@ export type ErrorCode =
   | 'storageFull'
   | 'encoderUnsupported'
   | 'encodingFailed'
+  | 'exportEmpty'
+  | 'exportOverLimit'
+  | 'exportTooLong'
   | 'interrupted'
   | 'billingUnreachable'
   | 'purchaseCancelled'
@@ -32,4 +35,14 @@ export function getErrorCode(error: unknown): ErrorCode | null {
 /** React Native's AbortSignal has no `throwIfAborted`. */
 export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new AppError('aborted', 'signal was aborted');
+}
+
+/** Rejects with `aborted` as soon as `signal` aborts. The work behind `promise` is not stopped. */
+export function rejectOnAbort<Value>(promise: Promise<Value>, signal: AbortSignal): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = (): void => reject(new AppError('aborted', 'signal was aborted'));
+    if (signal.aborted) handleAbort();
+    signal.addEventListener('abort', handleAbort);
+    void promise.then(resolve, reject).then(() => signal.removeEventListener('abort', handleAbort));
+  });
 }

@@ -1,10 +1,10 @@
 import type { Size } from '@/core/geometry/types';
+import type { AssetAvailability } from '@/core/photo/availability';
 import type { Coordinates } from '@/core/photo/metadata';
 
 export type PhotoPermission = 'undetermined' | 'denied' | 'limited' | 'granted';
 
-/** `remote` is in iCloud and can be downloaded; `inaccessible` is behind withdrawn access. */
-export type AssetAvailability = 'available' | 'remote' | 'inaccessible' | 'missing';
+export type { AssetAvailability };
 
 export interface Album {
   readonly id: string;

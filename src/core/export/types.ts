@@ -4,6 +4,8 @@ import type { Scene } from '../scene/types';
 
 export const RESOLUTIONS = [720, 1080, 2160] as const;
 export const FRAME_RATES = [24, 30, 60] as const;
+/** A file's average bitrate may exceed the requested one by this factor. */
+export const MAX_BITRATE_RATIO = 1.25;
 
 /** What the user chooses. `resolution` is the short side in pixels. */
 export interface ExportSettings {

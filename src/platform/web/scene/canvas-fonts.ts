@@ -1,4 +1,4 @@
-import type { FontWeight } from '@/core/scene/types';
+import type { FontWeight, Scene } from '@/core/scene/types';
 
 import { SCENE_FONT_ASSETS } from '../../scene-fonts';
 
@@ -20,6 +20,10 @@ export async function loadSceneFonts(): Promise<void> {
     pendingLoad = null;
     throw error;
   }
+}
+
+export async function loadRequiredFonts(scene: Scene): Promise<void> {
+  if (scene.layers.some((layer) => layer.type === 'text')) await loadSceneFonts();
 }
 
 /** Turns off kerning and contextual glyphs, which Skia's `drawText` does not apply either. */

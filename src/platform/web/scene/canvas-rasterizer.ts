@@ -1,9 +1,8 @@
 import type { Size } from '@/core/geometry/types';
 import type { Rasterizer } from '@/core/scene/rasterizer';
-import type { Scene } from '@/core/scene/types';
 
 import { BitmapImage } from './bitmap-image';
-import { loadSceneFonts, setCanvasFont } from './canvas-fonts';
+import { loadRequiredFonts, loadSceneFonts, setCanvasFont } from './canvas-fonts';
 import { drawScene } from './draw-scene';
 
 /** Large enough that rounding of glyph advances is negligible. */
@@ -13,10 +12,6 @@ export type PhotoDecoder = (
   assetId: string,
   maxSize: number,
 ) => Promise<{ readonly bitmap: ImageBitmap; readonly originalSize: Size }>;
-
-async function loadRequiredFonts(scene: Scene): Promise<void> {
-  if (scene.layers.some((layer) => layer.type === 'text')) await loadSceneFonts();
-}
 
 /** Draws on the calling thread. Workers use it directly; the page uses `createPooledRasterizer`. */
 export function createCanvasRasterizer(decodePhoto: PhotoDecoder): Rasterizer {

@@ -1,0 +1,34 @@
+import { encodeStills } from '@/core/export/encode-stills';
+import type { ExportPlan } from '@/core/export/types';
+
+import { decodePhotoNearSize } from '../decode-photo';
+import { createCanvasRasterizer } from '../scene/canvas-rasterizer';
+import type { EncoderConfig } from './encoder-config';
+import { convertToI420 } from './i420';
+import type { Mp4Writer } from './mp4-writer';
+import { createStillEncoder, KEY_FRAME_COST } from './still-encoder';
+
+/** Encodes every frame with one encoder, which may reorder frames and controls the bitrate itself. */
+export async function encodeSequence(plan: ExportPlan, config: EncoderConfig, mp4Writer: Mp4Writer, onProgress: (fraction: number) => void): Promise<void> {
+  const encoder = createStillEncoder(config);
+  let framesSinceKeyFrame = Infinity;
+
+  async function writePackets(): Promise<void> {
+    const packets = encoder.takePackets();
+    if (packets.length > 0) await mp4Writer.addPackets(packets, encoder.getDecoderConfig());
+  }
+
+  await encodeStills(plan, {
+    rasterizer: createCanvasRasterizer(decodePhotoNearSize),
+    onProgress,
+    async appendFrames(pixels, frameCount) {
+      const isKeyFrame = framesSinceKeyFrame > KEY_FRAME_COST;
+      framesSinceKeyFrame = frameCount + (isKeyFrame ? 0 : framesSinceKeyFrame);
+      convertToI420(pixels, 'rgb', encoder.planes);
+      await encoder.encodeStill(frameCount, isKeyFrame);
+      await writePackets();
+    },
+  });
+  await encoder.flush();
+  await writePackets();
+}
