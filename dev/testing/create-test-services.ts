@@ -28,6 +28,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       },
     },
     ...createMemoryVideoServices(),
+    keepScreenAwake: (task) => task(),
     ...overrides,
   };
 }

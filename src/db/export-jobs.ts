@@ -10,7 +10,10 @@ export function getJobIdFromKey(key: string): string | null {
 }
 
 /** Returns null for an absent or invalid record. An invalid record stays in storage. */
-export async function readExportJob(store: KeyValueStore, jobId: string): Promise<ExportJob | null> {
+export async function readExportJob(
+  store: KeyValueStore,
+  jobId: string,
+): Promise<ExportJob | null> {
   return parseRecord(exportJobSchema, await store.getItem(JOB_PREFIX + jobId));
 }
 

@@ -2,7 +2,10 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '@/services/services';
 
+import { keepScreenAwake } from './keep-screen-awake';
 import { createCacheStore } from './web/cache-store';
+import { createVideoFileStore } from './web/export/video-file-store';
+import { createVideoWriter } from './web/export/video-writer';
 import { createKeyValueStore } from './web/key-value-store';
 import { createPhotoLibrary } from './web/photos/photo-library';
 import { createPooledRecognizer } from './web/recognition/pooled-recognizer';
@@ -20,5 +23,8 @@ export function createServices(): Services {
     rasterizer: createPooledRasterizer(),
     SceneView,
     subjectRecognizer: createPooledRecognizer(),
+    videoWriter: createVideoWriter(),
+    videoFileStore: createVideoFileStore(),
+    keepScreenAwake,
   };
 }

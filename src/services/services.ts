@@ -32,4 +32,6 @@ export interface Services {
   readonly subjectRecognizer: SubjectRecognizer;
   readonly videoWriter: VideoWriter;
   readonly videoFileStore: VideoFileStore;
+  /** Keeps the screen on while `task` runs. */
+  readonly keepScreenAwake: <Result>(task: () => Promise<Result>) => Promise<Result>;
 }

@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 
 import { createEntitlementStore, type EntitlementStore } from './entitlement-store';
+import { createExportStore, type ExportStore } from './export-store';
 import { createProjectStore, type ProjectStore } from './project-store';
 import { createRecognitionStore, type RecognitionStore } from './recognition-store';
 import { createSettingsStore, type SettingsStore } from './settings-store';
@@ -8,6 +9,7 @@ import { createToastStore, type ToastStore } from './toast-store';
 
 export interface Stores {
   readonly entitlement: EntitlementStore;
+  readonly exports: ExportStore;
   readonly projects: ProjectStore;
   readonly recognition: RecognitionStore;
   readonly settings: SettingsStore;
@@ -16,9 +18,11 @@ export interface Stores {
 
 export function createStores(services: Services): Stores {
   const entitlement = createEntitlementStore(services);
-  const projects = createProjectStore(services, () => entitlement.getState().tier);
+  const getTier = () => entitlement.getState().tier;
+  const projects = createProjectStore(services, getTier);
   return {
     entitlement,
+    exports: createExportStore(services, projects, getTier),
     projects,
     recognition: createRecognitionStore(services, projects),
     settings: createSettingsStore(services),

@@ -3,9 +3,20 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Tier } from '@/core/entitlement/limits';
 import { type ExportJob, isJobActive } from '@/core/export/job';
-import { createExportJob, type ExportContext, runExportJob, type RunExportOptions } from '@/core/export/run-export-job';
+import {
+  createExportJob,
+  type ExportContext,
+  runExportJob,
+  type RunExportOptions,
+} from '@/core/export/run-export-job';
 import type { RequestedSettings } from '@/core/export/summary';
-import { deleteExportJob, getJobIdFromKey, listExportJobs, readExportJob, writeExportJob } from '@/db/export-jobs';
+import {
+  deleteExportJob,
+  getJobIdFromKey,
+  listExportJobs,
+  readExportJob,
+  writeExportJob,
+} from '@/db/export-jobs';
 import { listProjectIds } from '@/db/projects';
 import type { Services } from '@/services/services';
 
@@ -31,7 +42,8 @@ export interface ExportState {
 
 export type ExportStore = StoreApi<ExportState>;
 
-type ExportServices = ExportContext & Pick<Services, 'createId' | 'keyValueStore' | 'keepScreenAwake'>;
+type ExportServices = ExportContext &
+  Pick<Services, 'createId' | 'keyValueStore' | 'keepScreenAwake'>;
 
 interface ActiveExport {
   readonly projectId: string;
@@ -39,7 +51,11 @@ interface ActiveExport {
   readonly result: Promise<ExportJob>;
 }
 
-export function createExportStore(services: ExportServices, projectStore: ProjectStore, getTier: () => Tier): ExportStore {
+export function createExportStore(
+  services: ExportServices,
+  projectStore: ProjectStore,
+  getTier: () => Tier,
+): ExportStore {
   const { keyValueStore, videoFileStore } = services;
   const activeExports = new Map<string, ActiveExport>();
   const runExclusively = pLimit(1);
@@ -50,16 +66,24 @@ export function createExportStore(services: ExportServices, projectStore: Projec
       set({ jobs, videos: jobs.filter(({ state }) => state === 'done') });
     }
 
-    const getOtherJobs = (jobId: string): ExportJob[] => get().jobs.filter(({ id }) => id !== jobId);
+    const getOtherJobs = (jobId: string): ExportJob[] =>
+      get().jobs.filter(({ id }) => id !== jobId);
     const putJob = (job: ExportJob): void => setJobs([job, ...getOtherJobs(job.id)]);
 
     /** A job whose deletion fails keeps its record, so the next launch deletes it. */
     async function deleteMatchingJobs(predicate: (job: ExportJob) => boolean): Promise<void> {
-      await Promise.allSettled(get().jobs.filter(predicate).map(({ id }) => get().deleteExport(id)));
+      await Promise.allSettled(
+        get()
+          .jobs.filter(predicate)
+          .map(({ id }) => get().deleteExport(id)),
+      );
     }
 
     /** The record is written before the file exists, so that no crash leaves an unlisted file. */
-    async function runRecordedJob(queuedJob: ExportJob, options: RunExportOptions): Promise<ExportJob> {
+    async function runRecordedJob(
+      queuedJob: ExportJob,
+      options: RunExportOptions,
+    ): Promise<ExportJob> {
       if (options.signal.aborted) return { ...queuedJob, state: 'cancelled' };
       try {
         await writeExportJob(keyValueStore, queuedJob);
@@ -68,7 +92,12 @@ export function createExportStore(services: ExportServices, projectStore: Projec
         return job;
       } catch (error) {
         await Promise.allSettled([videoFileStore.deleteFile(queuedJob.fileName)]);
-        return { ...queuedJob, state: 'failed', errorCode: 'storageFull', errorMessage: String(error) };
+        return {
+          ...queuedJob,
+          state: 'failed',
+          errorCode: 'storageFull',
+          errorMessage: String(error),
+        };
       }
     }
 
@@ -77,13 +106,20 @@ export function createExportStore(services: ExportServices, projectStore: Projec
       const projectIds = new Set(await listProjectIds(keyValueStore));
       const storedJobs = records
         .filter((record) => !get().jobs.some(({ id }) => id === record.id))
-        .map((job): ExportJob => (isJobActive(job) ? { ...job, state: 'failed', errorCode: 'interrupted' } : job));
+        .map((job): ExportJob =>
+          isJobActive(job) ? { ...job, state: 'failed', errorCode: 'interrupted' } : job,
+        );
       setJobs([...get().jobs, ...storedJobs]);
       set({ isLoaded: true });
       // The file of a job that runs in another browser tab is locked, so it is not deleted.
       const failedJobs = storedJobs.filter(({ state }) => state === 'failed');
-      await Promise.allSettled(failedJobs.map(({ fileName }) => videoFileStore.deleteFile(fileName)));
-      await deleteMatchingJobs((job) => storedJobs.includes(job) && (job.state === 'cancelled' || !projectIds.has(job.projectId)));
+      await Promise.allSettled(
+        failedJobs.map(({ fileName }) => videoFileStore.deleteFile(fileName)),
+      );
+      await deleteMatchingJobs(
+        (job) =>
+          storedJobs.includes(job) && (job.state === 'cancelled' || !projectIds.has(job.projectId)),
+      );
     }
 
     async function mergeExternalChange(key: string): Promise<void> {
@@ -105,10 +141,12 @@ export function createExportStore(services: ExportServices, projectStore: Projec
       jobs: [],
       videos: [],
       requestedSettings: {},
-      updateSettings: (settings) => set({ requestedSettings: { ...get().requestedSettings, ...settings } }),
+      updateSettings: (settings) =>
+        set({ requestedSettings: { ...get().requestedSettings, ...settings } }),
       startExport(projectId, excludedAssetIds) {
         for (const active of activeExports.values()) {
-          if (active.projectId === projectId && !active.controller.signal.aborted) return active.result;
+          if (active.projectId === projectId && !active.controller.signal.aborted)
+            return active.result;
         }
         const project = projectStore.getState().projects[projectId];
         if (!project) throw new RangeError(`projectId ${projectId} is not loaded`);

@@ -72,7 +72,8 @@ async function checkLimits(
   { refusal, photos, durationMs, encoderSettings, maxByteCount }: ExportSummary,
   updateJob: UpdateJob,
 ): Promise<void> {
-  if (refusal) throw new AppError(refusal, `cannot export ${photos.length} photos, ${durationMs} ms`);
+  if (refusal)
+    throw new AppError(refusal, `cannot export ${photos.length} photos, ${durationMs} ms`);
   if (!(await videoWriter.canEncode(encoderSettings))) {
     throw new AppError('encoderUnsupported', `cannot encode ${JSON.stringify(encoderSettings)}`);
   }
@@ -172,7 +173,12 @@ export async function runExportJob(
   } catch (error) {
     job = signal.aborted
       ? { ...job, state: 'cancelled' }
-      : { ...job, state: 'failed', errorCode: getErrorCode(error) ?? 'encodingFailed', errorMessage: String(error) };
+      : {
+          ...job,
+          state: 'failed',
+          errorCode: getErrorCode(error) ?? 'encodingFailed',
+          errorMessage: String(error),
+        };
     // The outcome stands when the deletion fails: removing the job's record deletes the file again.
     await Promise.allSettled([context.videoFileStore.deleteFile(job.fileName)]);
   }

@@ -34,17 +34,31 @@ export interface MuxerConnection {
 
 function createRequests({ scenes, slots, settings }: ExportPlan): SegmentRequest[] {
   const byteCount = (settings.bitrateMbps * 1e6 * getFrameCount(slots)) / settings.fps / 8;
-  const requests = scenes.map((scene, sceneIndex) => ({ sceneIndex, scene, frameCounts: [] as number[] }));
-  for (const { sceneIndex, frameCount } of slots) requests[sceneIndex]?.frameCounts.push(frameCount);
-  return requests.map((request) => ({ ...request, byteBudget: (byteCount * request.frameCounts.length) / slots.length }));
+  const requests = scenes.map((scene, sceneIndex) => ({
+    sceneIndex,
+    scene,
+    frameCounts: [] as number[],
+  }));
+  for (const { sceneIndex, frameCount } of slots)
+    requests[sceneIndex]?.frameCounts.push(frameCount);
+  return requests.map((request) => ({
+    ...request,
+    byteBudget: (byteCount * request.frameCounts.length) / slots.length,
+  }));
 }
 
 export function createEncoderPool({ scenes, settings }: ExportPlan): EncoderPool {
   const photoCount = scenes.reduce((max, scene) => Math.max(max, getDecodeSizes(scene).size), 1);
-  const workerByteCount = settings.width * settings.height * (WORKER_BYTES_PER_PIXEL + PHOTO_BYTES_PER_PIXEL * photoCount);
-  const workerCount = getWorkerCount(clampNumber(Math.floor(MEMORY_BYTE_BUDGET / workerByteCount), 1, MAX_WORKER_COUNT));
+  const workerByteCount =
+    settings.width *
+    settings.height *
+    (WORKER_BYTES_PER_PIXEL + PHOTO_BYTES_PER_PIXEL * photoCount);
+  const workerCount = getWorkerCount(
+    clampNumber(Math.floor(MEMORY_BYTE_BUDGET / workerByteCount), 1, MAX_WORKER_COUNT),
+  );
   const batchSize = Math.min(1 + 8 * (photoCount - 1), Math.ceil(scenes.length / workerCount));
-  const createWorker = (): Worker => new Worker(new URL('./segment-encoder.worker', window.location.href));
+  const createWorker = (): Worker =>
+    new Worker(new URL('./segment-encoder.worker', window.location.href));
   return { ...createWorkerPool<SegmentEncoderApi>(createWorker, workerCount), batchSize };
 }
 
@@ -64,10 +78,16 @@ export async function encodeSegments(
 
   async function writeSlots(): Promise<void> {
     writtenSlotCount = await muxer.writeSlots();
-    onProgress((encodedSceneCount + SLOT_COST * writtenSlotCount) / (scenes.length + SLOT_COST * slots.length));
+    onProgress(
+      (encodedSceneCount + SLOT_COST * writtenSlotCount) /
+        (scenes.length + SLOT_COST * slots.length),
+    );
   }
 
-  async function encodeBatch(encoder: Remote<SegmentEncoderApi>, batch: SegmentRequest[]): Promise<void> {
+  async function encodeBatch(
+    encoder: Remote<SegmentEncoderApi>,
+    batch: SegmentRequest[],
+  ): Promise<void> {
     for (const request of batch) {
       const [encodedScene] = await Promise.all([encoder.encodeScene(config, request), ready]);
       await muxer.addScene(transfer(encodedScene, [encodedScene.segment.data.buffer]));
@@ -82,7 +102,9 @@ export async function encodeSegments(
     const batches = Array.from({ length: Math.ceil(requests.length / batchSize) }, (_, index) =>
       requests.slice(index * batchSize, (index + 1) * batchSize),
     );
-    const tasks = batches.map((batch) => encoderPool.runTask((encoder) => encodeBatch(encoder, batch)));
+    const tasks = batches.map((batch) =>
+      encoderPool.runTask((encoder) => encodeBatch(encoder, batch)),
+    );
     await rejectOnAbort(Promise.all(tasks), signal);
   } finally {
     encoderPool.terminateWorkers();

@@ -9,7 +9,12 @@ import type { Mp4Writer } from './mp4-writer';
 import { createStillEncoder, KEY_FRAME_COST } from './still-encoder';
 
 /** Encodes every frame with one encoder, which may reorder frames and controls the bitrate itself. */
-export async function encodeSequence(plan: ExportPlan, config: EncoderConfig, mp4Writer: Mp4Writer, onProgress: (fraction: number) => void): Promise<void> {
+export async function encodeSequence(
+  plan: ExportPlan,
+  config: EncoderConfig,
+  mp4Writer: Mp4Writer,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
   const encoder = createStillEncoder(config);
   let framesSinceKeyFrame = Infinity;
 

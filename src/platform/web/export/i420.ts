@@ -34,7 +34,13 @@ export function convertToI420(
 }
 
 /** A separate function, so that the engine optimises it within the first rows of an image. */
-function convertRowPair(words: Int32Array, row: number, width: number, weights: Int32Array, output: Uint8Array): void {
+function convertRowPair(
+  words: Int32Array,
+  row: number,
+  width: number,
+  weights: Int32Array,
+  output: Uint8Array,
+): void {
   const [y0 = 0, y1 = 0, y2 = 0, u0 = 0, u1 = 0, u2 = 0, v0 = 0, v1 = 0, v2 = 0] = weights;
   const chromaPlaneSize = words.length >> 2;
   const endIndex = (row + 1) * width;
@@ -49,9 +55,15 @@ function convertRowPair(words: Int32Array, row: number, width: number, weights: 
     output[index + width] = getLuma(bottomLeft, y0, y1, y2);
     output[index + width + 1] = getLuma(bottomRight, y0, y1, y2);
     // Channels 0 and 2 are summed in the two halves of one integer.
-    const outerSums = (topLeft & 0xff00ff) + (topRight & 0xff00ff) + (bottomLeft & 0xff00ff) + (bottomRight & 0xff00ff);
+    const outerSums =
+      (topLeft & 0xff00ff) +
+      (topRight & 0xff00ff) +
+      (bottomLeft & 0xff00ff) +
+      (bottomRight & 0xff00ff);
     const sum0 = outerSums & 0xffff;
-    const sum1 = ((topLeft & 0xff00) + (topRight & 0xff00) + (bottomLeft & 0xff00) + (bottomRight & 0xff00)) >> 8;
+    const sum1 =
+      ((topLeft & 0xff00) + (topRight & 0xff00) + (bottomLeft & 0xff00) + (bottomRight & 0xff00)) >>
+      8;
     const sum2 = outerSums >> 16;
     output[chromaIndex] = getChroma(sum0, sum1, sum2, u0, u1, u2);
     output[chromaIndex + chromaPlaneSize] = getChroma(sum0, sum1, sum2, v0, v1, v2);
@@ -59,9 +71,28 @@ function convertRowPair(words: Int32Array, row: number, width: number, weights: 
 }
 
 function getLuma(word: number, weight0: number, weight1: number, weight2: number): number {
-  return (Math.imul(weight0, word & 255) + Math.imul(weight1, (word >> 8) & 255) + Math.imul(weight2, (word >> 16) & 255) + Y_OFFSET) >> 16;
+  return (
+    (Math.imul(weight0, word & 255) +
+      Math.imul(weight1, (word >> 8) & 255) +
+      Math.imul(weight2, (word >> 16) & 255) +
+      Y_OFFSET) >>
+    16
+  );
 }
 
-function getChroma(sum0: number, sum1: number, sum2: number, weight0: number, weight1: number, weight2: number): number {
-  return (Math.imul(weight0, sum0) + Math.imul(weight1, sum1) + Math.imul(weight2, sum2) + CHROMA_OFFSET) >> 18;
+function getChroma(
+  sum0: number,
+  sum1: number,
+  sum2: number,
+  weight0: number,
+  weight1: number,
+  weight2: number,
+): number {
+  return (
+    (Math.imul(weight0, sum0) +
+      Math.imul(weight1, sum1) +
+      Math.imul(weight2, sum2) +
+      CHROMA_OFFSET) >>
+    18
+  );
 }

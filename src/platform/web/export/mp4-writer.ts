@@ -1,4 +1,11 @@
-import { EncodedPacket, EncodedVideoPacketSource, Mp4OutputFormat, Output, StreamTarget, type StreamTargetChunk } from 'mediabunny';
+import {
+  EncodedPacket,
+  EncodedVideoPacketSource,
+  Mp4OutputFormat,
+  Output,
+  StreamTarget,
+  type StreamTargetChunk,
+} from 'mediabunny';
 
 import { AppError } from '@/core/errors';
 
@@ -15,7 +22,11 @@ export interface Mp4Writer {
 }
 
 /** Streams one H.264 track to `file`, with `moov` before `mdat`. */
-export async function createMp4Writer(file: Pick<SyncFile, 'writeBytes'>, fps: number, frameCount: number): Promise<Mp4Writer> {
+export async function createMp4Writer(
+  file: Pick<SyncFile, 'writeBytes'>,
+  fps: number,
+  frameCount: number,
+): Promise<Mp4Writer> {
   const stream = new WritableStream<StreamTargetChunk>({
     write: ({ position, data }) => file.writeBytes(position, data),
   });
@@ -31,7 +42,9 @@ export async function createMp4Writer(file: Pick<SyncFile, 'writeBytes'>, fps: n
   return {
     async addPackets(packets, decoderConfig) {
       for (const { data, type, frameIndex } of packets) {
-        await source.add(new EncodedPacket(data, type, frameIndex / fps, 1 / fps), { decoderConfig });
+        await source.add(new EncodedPacket(data, type, frameIndex / fps, 1 / fps), {
+          decoderConfig,
+        });
         packetCount += 1;
       }
     },

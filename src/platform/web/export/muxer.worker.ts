@@ -31,8 +31,15 @@ async function openFile(fileName: string): Promise<SyncFile> {
 const api = {
   async openOutput(fileName: string, plan: ExportPlan): Promise<void> {
     const { slots, settings } = plan;
-    const mp4Writer = await createMp4Writer(await openFile(fileName), settings.fps, getFrameCount(slots));
-    const segmentStore = createSegmentStore(await openFile(getSegmentFileName(fileName)), SEGMENT_MEMORY_BYTE_COUNT);
+    const mp4Writer = await createMp4Writer(
+      await openFile(fileName),
+      settings.fps,
+      getFrameCount(slots),
+    );
+    const segmentStore = createSegmentStore(
+      await openFile(getSegmentFileName(fileName)),
+      SEGMENT_MEMORY_BYTE_COUNT,
+    );
     output = { plan, mp4Writer, slotWriter: createSlotWriter(slots, mp4Writer, segmentStore) };
   },
   addScene: (encodedScene: EncodedScene) => getOutput().slotWriter.addScene(encodedScene),

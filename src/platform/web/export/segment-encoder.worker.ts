@@ -24,7 +24,9 @@ export interface EncodedScene {
   readonly decoderConfig: VideoDecoderConfig;
 }
 
-function createSceneEncoder(config: EncoderConfig): (request: SegmentRequest) => Promise<EncodedScene> {
+function createSceneEncoder(
+  config: EncoderConfig,
+): (request: SegmentRequest) => Promise<EncodedScene> {
   const encoder = createStillEncoder(config);
   const renderStill = createStillRenderer(config, encoder.planes);
   const rateController = createRateController(config.bitrate);
@@ -47,7 +49,10 @@ function createSceneEncoder(config: EncoderConfig): (request: SegmentRequest) =>
     await Promise.all([warmUp, renderStill(scene)]);
     for (;;) {
       const segment = await encodeSegment(Math.max(...frameCounts));
-      const byteCount = frameCounts.reduce((sum, count) => sum + getPrefixByteCount(segment, count), 0);
+      const byteCount = frameCounts.reduce(
+        (sum, count) => sum + getPrefixByteCount(segment, count),
+        0,
+      );
       if (rateController.acceptSegment(byteCount, byteBudget)) {
         return { sceneIndex, segment, decoderConfig: encoder.getDecoderConfig() };
       }

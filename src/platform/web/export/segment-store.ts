@@ -10,7 +10,10 @@ export interface SegmentStore {
 type StoredSegment = Segment | (Pick<Segment, 'packets'> & { readonly position: number });
 
 /** Keeps segments in memory up to `maxMemoryByteCount`, and the others in `file`. */
-export function createSegmentStore(file: Omit<SyncFile, 'close'>, maxMemoryByteCount: number): SegmentStore {
+export function createSegmentStore(
+  file: Omit<SyncFile, 'close'>,
+  maxMemoryByteCount: number,
+): SegmentStore {
   const segments = new Map<number, StoredSegment>();
   let memoryByteCount = 0;
   let fileByteCount = 0;
@@ -30,7 +33,10 @@ export function createSegmentStore(file: Omit<SyncFile, 'close'>, maxMemoryByteC
       const segment = segments.get(sceneIndex);
       if (!segment || 'data' in segment) return segment;
       const { packets, position } = segment;
-      return { packets, data: file.readBytes(position, getPrefixByteCount(segment, packets.length)) };
+      return {
+        packets,
+        data: file.readBytes(position, getPrefixByteCount(segment, packets.length)),
+      };
     },
     deleteSegment(sceneIndex) {
       const segment = segments.get(sceneIndex);

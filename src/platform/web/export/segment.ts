@@ -17,7 +17,10 @@ export function createSegment(packets: readonly VideoPacket[], frameCount: numbe
     packets.length === frameCount &&
     packets.every(({ frameIndex }, index) => frameIndex === firstPacket.frameIndex + index);
   if (!isReusable) {
-    throw new AppError('encodingFailed', `encoder dropped or reordered some of ${frameCount} frames`);
+    throw new AppError(
+      'encodingFailed',
+      `encoder dropped or reordered some of ${frameCount} frames`,
+    );
   }
   const data = new Uint8Array(packets.reduce((sum, packet) => sum + packet.data.length, 0));
   let endOffset = 0;
@@ -31,14 +34,22 @@ export function createSegment(packets: readonly VideoPacket[], frameCount: numbe
   };
 }
 
-export function getPrefixByteCount({ packets }: Pick<Segment, 'packets'>, frameCount: number): number {
+export function getPrefixByteCount(
+  { packets }: Pick<Segment, 'packets'>,
+  frameCount: number,
+): number {
   const packet = packets[frameCount - 1];
-  if (!packet) throw new RangeError(`frameCount must be in [1, ${packets.length}], got ${frameCount}`);
+  if (!packet)
+    throw new RangeError(`frameCount must be in [1, ${packets.length}], got ${frameCount}`);
   return packet.endOffset;
 }
 
 /** Returns the first `frameCount` packets, numbered from `startFrame`. */
-export function getPrefixPackets({ data, packets }: Segment, frameCount: number, startFrame: number): VideoPacket[] {
+export function getPrefixPackets(
+  { data, packets }: Segment,
+  frameCount: number,
+  startFrame: number,
+): VideoPacket[] {
   return packets.slice(0, frameCount).map(({ type, endOffset }, index) => ({
     data: data.subarray(packets[index - 1]?.endOffset ?? 0, endOffset),
     type,

@@ -28,7 +28,11 @@ function getDecoderKey({ description = new ArrayBuffer(0) }: VideoDecoderConfig)
 }
 
 /** Writes each slot as a prefix of its scene's segment, with new timestamps. */
-export function createSlotWriter(slots: ExportPlan['slots'], mp4Writer: Mp4Writer, segmentStore: SegmentStore): SlotWriter {
+export function createSlotWriter(
+  slots: ExportPlan['slots'],
+  mp4Writer: Mp4Writer,
+  segmentStore: SegmentStore,
+): SlotWriter {
   const lastSlotIndexes = getLastSlotIndexes(slots);
   const runExclusively = pLimit(1);
   let trackConfig: VideoDecoderConfig | undefined;
@@ -41,9 +45,13 @@ export function createSlotWriter(slots: ExportPlan['slots'], mp4Writer: Mp4Write
       const slot = slots[slotIndex];
       const segment = slot && segmentStore.readSegment(slot.sceneIndex);
       if (!segment || !trackConfig) break;
-      await mp4Writer.addPackets(getPrefixPackets(segment, slot.frameCount, frameIndex), trackConfig);
+      await mp4Writer.addPackets(
+        getPrefixPackets(segment, slot.frameCount, frameIndex),
+        trackConfig,
+      );
       frameIndex += slot.frameCount;
-      if (lastSlotIndexes.get(slot.sceneIndex) === slotIndex) segmentStore.deleteSegment(slot.sceneIndex);
+      if (lastSlotIndexes.get(slot.sceneIndex) === slotIndex)
+        segmentStore.deleteSegment(slot.sceneIndex);
     }
     return slotIndex;
   }

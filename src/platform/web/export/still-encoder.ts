@@ -42,7 +42,11 @@ export function createStillEncoder(config: EncoderConfig): StillEncoder {
     output(chunk, metadata) {
       const data = new Uint8Array(chunk.byteLength);
       chunk.copyTo(data);
-      packets.push({ data, type: chunk.type, frameIndex: Math.round(chunk.timestamp / frameDurationUs) });
+      packets.push({
+        data,
+        type: chunk.type,
+        frameIndex: Math.round(chunk.timestamp / frameDurationUs),
+      });
       decoderConfig = metadata?.decoderConfig ?? decoderConfig;
     },
     error(cause) {

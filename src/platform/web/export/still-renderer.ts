@@ -12,9 +12,14 @@ import { convertToI420 } from './i420';
  * Returns a function that draws a scene into the I420 `planes`. The canvas uses the GPU where the
  * browser has one, and is read into one buffer, which `getImageData` would allocate each time.
  */
-export function createStillRenderer({ width, height }: Size, planes: Uint8Array): (scene: Scene) => Promise<void> {
+export function createStillRenderer(
+  { width, height }: Size,
+  planes: Uint8Array,
+): (scene: Scene) => Promise<void> {
   const imageLoader = createSceneImageLoader(createCanvasRasterizer(decodePhotoNearSize));
-  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: false });
+  const context = new OffscreenCanvas(width, height).getContext('2d', {
+    willReadFrequently: false,
+  });
   if (!context) throw new Error(`no 2D context for a canvas of ${width} x ${height}`);
   const data = new Uint8Array(width * height * 4);
 

@@ -1,7 +1,12 @@
 import { getVideoFileName } from '@/core/export/file-name';
 import type { VideoFileStore } from '@/core/export/types';
 
-import { getSegmentFileName, getVideoDirectory, ignoreNotFound, removeVideoEntry } from './video-directory';
+import {
+  getSegmentFileName,
+  getVideoDirectory,
+  ignoreNotFound,
+  removeVideoEntry,
+} from './video-directory';
 
 function createShareData(parts: BlobPart[], title: string): ShareData {
   return { files: [new File(parts, getVideoFileName(title), { type: 'video/mp4' })] };
@@ -9,7 +14,10 @@ function createShareData(parts: BlobPart[], title: string): ShareData {
 
 async function readFile(fileName: string): Promise<File | null> {
   const directory = await getVideoDirectory();
-  return directory.getFileHandle(fileName).then((handle) => handle.getFile()).catch(ignoreNotFound);
+  return directory
+    .getFileHandle(fileName)
+    .then((handle) => handle.getFile())
+    .catch(ignoreNotFound);
 }
 
 export function createVideoFileStore(): VideoFileStore {

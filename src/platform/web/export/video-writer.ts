@@ -10,8 +10,15 @@ import type { MuxerApi } from './muxer.worker';
 import { getSegmentFileName, removeVideoEntry } from './video-directory';
 
 /** Writes `fileName` from its start with a new muxer, to which `addFrames` adds every frame. */
-async function writeFile(plan: ExportPlan, fileName: string, addFrames: (connection: MuxerConnection) => Promise<void>): Promise<void> {
-  const pool = createWorkerPool<MuxerApi>(() => new Worker(new URL('./muxer.worker', window.location.href)), 1);
+async function writeFile(
+  plan: ExportPlan,
+  fileName: string,
+  addFrames: (connection: MuxerConnection) => Promise<void>,
+): Promise<void> {
+  const pool = createWorkerPool<MuxerApi>(
+    () => new Worker(new URL('./muxer.worker', window.location.href)),
+    1,
+  );
   try {
     await pool.runTask(async (muxer) => {
       const ready = muxer.openOutput(fileName, plan);
@@ -40,7 +47,9 @@ export function createVideoWriter(): VideoWriter {
       }
       const encoderPool = createEncoderPool(plan);
       try {
-        await writeFile(plan, fileName, (connection) => encodeSegments(plan, config, { ...connection, encoderPool }, options));
+        await writeFile(plan, fileName, (connection) =>
+          encodeSegments(plan, config, { ...connection, encoderPool }, options),
+        );
       } catch (error) {
         // A crash of the muxer leaves `encodeSegments` waiting for it.
         encoderPool.terminateWorkers();
@@ -48,7 +57,13 @@ export function createVideoWriter(): VideoWriter {
         if (getErrorCode(error) !== 'encodingFailed') throw error;
         await writeFile(plan, fileName, async ({ muxer, ready }) => {
           await ready;
-          await rejectOnAbort(muxer.encodeSequence(config, proxy((fraction) => onProgress(fraction))), signal);
+          await rejectOnAbort(
+            muxer.encodeSequence(
+              config,
+              proxy((fraction) => onProgress(fraction)),
+            ),
+            signal,
+          );
         });
       }
     },
