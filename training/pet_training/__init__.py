@@ -1,0 +1,1 @@
+"""Training and ONNX export of Beatlock's pet head and eye model."""
