@@ -10,6 +10,7 @@ async function generateAssets(): Promise<void> {
   mkdirSync('assets/generated', { recursive: true });
   mkdirSync('public/generated', { recursive: true });
   generateFaceModels();
+  cpSync('assets/models', 'assets/generated/models', { recursive: true });
   copyOnnxRuntime();
   copyHeicDecoder();
   // Expo serves only the public directory beside the entry's package.json.

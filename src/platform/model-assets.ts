@@ -5,4 +5,5 @@ export const MODEL_ASSETS: Readonly<Record<ModelName, number>> = {
   faceDetector: require('@/assets/generated/models/face-detector.onnx'),
   faceMesh: require('@/assets/generated/models/face-mesh.onnx'),
   faceEmbedding: require('@/assets/generated/models/face-embedding.onnx'),
+  pet: require('@/assets/generated/models/pet.onnx'),
 };

@@ -6,6 +6,7 @@ import { PROXY_SIZE, storeProxy } from '../preview/proxy';
 import type { DecodedPhoto } from '../scene/rasterizer';
 import { decodeDetection, encodeDetection } from './detection-codec';
 import { createPersonDetector } from './person/create-person-detector';
+import { createPetDetector } from './pet/create-pet-detector';
 import type {
   Detection,
   DetectionRequest,
@@ -22,6 +23,7 @@ const DETECTION_VERSION = 1;
 function createDetectors(context: DetectorContext): DetectorTable {
   return {
     person: createPersonDetector(context),
+    pet: createPetDetector(context),
   };
 }
 

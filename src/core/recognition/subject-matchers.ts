@@ -1,4 +1,5 @@
 import { matchPerson } from './person/match-person';
+import { matchPet } from './pet/match-pet';
 import type { DetectionRequest, SubjectMatcher } from './types';
 
 /** For detectors that rank and score their candidates without a reference. */
@@ -7,6 +8,6 @@ const matchFirstCandidate: SubjectMatcher = ([candidate]) =>
 
 export const SUBJECT_MATCHERS: Readonly<Record<DetectionRequest['subjectType'], SubjectMatcher>> = {
   person: matchPerson,
-  pet: matchFirstCandidate,
+  pet: matchPet,
   text: matchFirstCandidate,
 };
