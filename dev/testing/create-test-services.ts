@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Services } from '@/services/services';
 
 import { createFakeBilling } from '../billing.fake';
+import { createFakeMicrophone } from '../microphone.fake';
 import { createBlankRasterizer } from './blank-rasterizer';
 import { createMemoryCacheStore } from './memory-cache-store';
 import { createMemoryKeyValueStore } from './memory-key-value-store';
@@ -27,6 +28,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
         return { photoSize: { width, height }, candidates: [] };
       },
     },
+    microphone: createFakeMicrophone({ type: 'silence' }),
     ...createMemoryVideoServices(),
     keepScreenAwake: (task) => task(),
     ...overrides,

@@ -13,6 +13,8 @@ export type ErrorCode =
   | 'exportEmpty'
   | 'exportOverLimit'
   | 'exportTooLong'
+  | 'microphoneMissing'
+  | 'microphoneBusy'
   | 'interrupted'
   | 'billingUnreachable'
   | 'purchaseCancelled'

@@ -7,6 +7,7 @@ import { createCacheStore } from './web/cache-store';
 import { createVideoFileStore } from './web/export/video-file-store';
 import { createVideoWriter } from './web/export/video-writer';
 import { createKeyValueStore } from './web/key-value-store';
+import { createMicrophone } from './web/microphone';
 import { createPhotoLibrary } from './web/photos/photo-library';
 import { createPooledRecognizer } from './web/recognition/pooled-recognizer';
 import { createPooledRasterizer } from './web/scene/pooled-rasterizer';
@@ -23,6 +24,7 @@ export function createServices(): Services {
     rasterizer: createPooledRasterizer(),
     SceneView,
     subjectRecognizer: createPooledRecognizer(),
+    microphone: createMicrophone(),
     videoWriter: createVideoWriter(),
     videoFileStore: createVideoFileStore(),
     keepScreenAwake,

@@ -6,6 +6,7 @@ import type { Size } from '@/core/geometry/types';
 import type { SubjectRecognizer } from '@/core/recognition/types';
 import type { ImageLookup, Rasterizer } from '@/core/scene/rasterizer';
 import type { Scene } from '@/core/scene/types';
+import type { Microphone } from '@/core/tempo/types';
 
 import type { Billing } from './billing';
 import type { KeyValueStore } from './key-value-store';
@@ -30,6 +31,7 @@ export interface Services {
   readonly rasterizer: Rasterizer;
   readonly SceneView: ComponentType<SceneViewProps>;
   readonly subjectRecognizer: SubjectRecognizer;
+  readonly microphone: Microphone;
   readonly videoWriter: VideoWriter;
   readonly videoFileStore: VideoFileStore;
   /** Keeps the screen on while `task` runs. */

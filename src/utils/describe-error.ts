@@ -14,6 +14,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   exportEmpty: 'There are no aligned photos to export.',
   exportOverLimit: 'Free videos have up to 10 photos. Choose 10 photos, or upgrade to Pro.',
   exportTooLong: 'A video can be up to 10 minutes long. Repeat it fewer times or speed it up.',
+  microphoneMissing: 'Connect a microphone and try again, or use Tap tempo instead.',
+  microphoneBusy: 'A call or another app is using the microphone. Try again when it’s free.',
   interrupted: 'That was interrupted. Keep Beatlock open and try again.',
   billingUnreachable: 'The store couldn’t be reached. Check your connection and try again.',
   purchaseCancelled: 'The purchase was cancelled.',
