@@ -10,6 +10,7 @@ import { composeProject } from '@/core/scene/composition';
 import { getOutputSize } from '@/core/scene/output-size';
 import { useServices } from '@/services/services-context';
 import { createPreviewStore, type PreviewStore } from '@/stores/preview-store';
+import { startAnimationLoop } from '@/utils/animation-loop';
 import { describeError } from '@/utils/describe-error';
 
 import { usePhotoStatistics } from './use-photo-statistics';
@@ -56,16 +57,7 @@ export function usePreview(project: Project, photos: readonly ProjectPhoto[]): P
 
   useEffect(() => {
     if (!isFocused || !isPlaying) return;
-    let previousTimeMs = performance.now();
-    let frameId = 0;
-    function advancePreview(): void {
-      const timeMs = performance.now();
-      preview.getState().advanceTime(timeMs - previousTimeMs);
-      previousTimeMs = timeMs;
-      frameId = requestAnimationFrame(advancePreview);
-    }
-    advancePreview();
-    return () => cancelAnimationFrame(frameId);
+    return startAnimationLoop(preview.getState().advanceTime);
   }, [isFocused, isPlaying, preview]);
 
   return preview;

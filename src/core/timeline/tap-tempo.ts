@@ -3,12 +3,11 @@ import { BPM_RANGE } from '../project/schema';
 
 const RESET_INTERVAL_MS = 2000;
 const MIN_TAP_COUNT = 3;
-const MAX_TAP_COUNT = 32;
 
 /** Appends a tap. A pause longer than `RESET_INTERVAL_MS` starts a new series. */
 export function appendTap(tapTimesMs: readonly number[], timeMs: number): number[] {
   const isNewSeries = timeMs - (tapTimesMs.at(-1) ?? -Infinity) > RESET_INTERVAL_MS;
-  return isNewSeries ? [timeMs] : [...tapTimesMs, timeMs].slice(-MAX_TAP_COUNT);
+  return isNewSeries ? [timeMs] : [...tapTimesMs, timeMs];
 }
 
 /** Returns the whole BPM of the least-squares line through the taps, or null for too few taps. */

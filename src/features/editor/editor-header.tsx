@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { ScreenHeader } from '@/components/screen-header';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useStores } from '@/stores/stores-context';
+
+import type { EditorProps } from './editor-props';
+
+export function EditorHeader({ project, photos, editor }: EditorProps): ReactElement {
+  const { push, dismissTo } = useNavigate();
+  const history = useStore(useStores().projects, (state) => state.histories[project.id]);
+  return (
+    <ScreenHeader title={project.name} dismissal="back" onDismiss={() => dismissTo('/')}>
+      <IconButton
+        icon="undo"
+        label="Undo"
+        disabled={!history?.undoStack.length}
+        onPress={() => editor.stepHistory('undo')}
+      />
+      <IconButton
+        icon="redo"
+        label="Redo"
+        disabled={!history?.redoStack.length}
+        onPress={() => editor.stepHistory('redo')}
+      />
+      <Button
+        label="Export"
+        isCompact
+        disabled={photos.length === 0}
+        onPress={() => push(`/project/${project.id}/export`)}
+      />
+    </ScreenHeader>
+  );
+}
