@@ -11,6 +11,7 @@ import {
   createSkiaRasterizer,
   type PhotoDecoder,
   type SkiaRasterizer,
+  type WorkletRunner,
 } from '@/platform/native/skia/rasterizer';
 import type { SkiaApi } from '@/platform/native/skia/types';
 
@@ -38,7 +39,9 @@ const decodePhotoFile: PhotoDecoder = async (filePath, maxSize) => {
 };
 
 /** Returns the phones' rasterizer on CanvasKit. An `assetId` is a file path. */
-export async function createNodeRasterizer(): Promise<SkiaRasterizer> {
+export async function createNodeRasterizer(
+  runWorklet: WorkletRunner = async (worklet, ...parameters) => worklet(...parameters),
+): Promise<SkiaRasterizer> {
   await LoadSkiaWeb();
   // The headless build declares the same types a second time.
   const skia = getSkiaExports().Skia as unknown as SkiaApi;
@@ -47,6 +50,6 @@ export async function createNodeRasterizer(): Promise<SkiaRasterizer> {
     skia,
     decodePhoto: decodePhotoFile,
     getTypefaces: async () => typefaces,
-    runWorklet: async (worklet, ...parameters) => worklet(...parameters),
+    runWorklet,
   });
 }

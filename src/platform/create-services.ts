@@ -1,13 +1,39 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { createSubjectRecognizer } from '@/core/recognition/create-subject-recognizer';
 import type { Services } from '@/services/services';
 
-export function createServices(): Services {
+import { keepScreenAwake } from './keep-screen-awake';
+import { createCacheStore } from './native/cache-store';
+import { createNativeModelRuntime } from './native/model-runtime';
+import { createPhotoDecoder, type PhotoUriResolver } from './native/photos/photo-decoder';
+import { createPhotoLibrary } from './native/photos/photo-library';
+import { createSkiaServices } from './native/skia/create-skia-services';
+import { createVideoServices } from './native/video/create-video-services';
+
+export interface ServiceOptions {
+  /** Needed by an entry whose photo library has ids that are not URIs. */
+  readonly resolvePhotoUri?: PhotoUriResolver;
+}
+
+export function createServices({
+  resolvePhotoUri = async (assetId) => assetId,
+}: ServiceOptions = {}): Services {
+  const cacheStore = createCacheStore();
+  const { rasterizer, SceneView } = createSkiaServices(createPhotoDecoder(resolvePhotoUri));
+  const modelRuntime = createNativeModelRuntime();
   return {
     createId: randomUUID,
     billing: null,
     // A phone runs one instance of the app, so no other writer exists.
     keyValueStore: { ...AsyncStorage, subscribeToExternalChanges: () => () => undefined },
+    cacheStore,
+    photoLibrary: createPhotoLibrary(),
+    rasterizer,
+    SceneView,
+    subjectRecognizer: createSubjectRecognizer({ rasterizer, modelRuntime, cacheStore }),
+    ...createVideoServices(rasterizer),
+    keepScreenAwake,
   };
 }

@@ -13,8 +13,24 @@ import type { SkiaRasterizer } from './rasterizer';
 const directory = mkdtempSync(join(tmpdir(), 'beatlock-skia-'));
 let rasterizer: SkiaRasterizer;
 
+interface CompiledWorklet {
+  __initData: { code: string };
+  __closure: object;
+}
+
+/** Rebuilds a worklet from its serialised code and closure, as a phone's background thread does. */
+function cloneWorklet<Value>(value: Value): Value {
+  if (typeof value !== 'function') return value;
+  const { __initData, __closure } = value as unknown as CompiledWorklet;
+  const entries = Object.entries(__closure).map(([name, item]) => [name, cloneWorklet(item)]);
+  const worklet = new Function(`return ${__initData.code}`)();
+  return worklet.bind({ __closure: Object.fromEntries(entries) });
+}
+
 beforeAll(async () => {
-  rasterizer = await createNodeRasterizer();
+  rasterizer = await createNodeRasterizer(async (worklet, ...parameters) =>
+    cloneWorklet(worklet)(...parameters),
+  );
 }, 60_000);
 afterEach(() => expect(rasterizer.getLiveImageCount()).toBe(0));
 afterAll(() => rmSync(directory, { recursive: true }));
@@ -46,6 +62,19 @@ test('decodes a rotated photo upright and reports its original size', async () =
     originalSize: { width: 200, height: 400 },
   });
   [200, 100, 50, 255].forEach((level, channel) => expect(data[channel]).toBeCloseTo(level, -0.7));
+});
+
+test('converts a Display P3 JPEG to sRGB', async () => {
+  const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: '#e62814' } })
+    .withIccProfile('p3')
+    .jpeg({ quality: 100 })
+    .toBuffer();
+  const [storedRed] = await sharp(jpeg, { ignoreIcc: true }).raw().toBuffer();
+  const image = await rasterizer.decodeJpeg(jpeg);
+  const { data } = await rasterizer.renderPixels(createImageScene(1), () => image);
+  image.dispose();
+  expect(storedRed).toBeLessThan(220);
+  [230, 40, 20].forEach((level, channel) => expect(data[channel]).toBeCloseTo(level, -0.8));
 });
 
 test('rejects bytes that are not an image', async () => {

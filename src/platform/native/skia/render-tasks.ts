@@ -46,8 +46,12 @@ export function decodeImage(skia: SkiaApi, data: SkData): SkImage | null {
   const lazyImage = skia.Image.MakeImageFromEncoded(data);
   if (!lazyImage) return null;
   try {
-    // A lazy image is decoded by the thread that draws it, and again after each cache eviction.
-    return lazyImage.makeNonTextureImage();
+    // Drawing decodes the image on this thread and converts its colour profile to sRGB.
+    const size = { width: lazyImage.width(), height: lazyImage.height() };
+    return runWithSurface(skia, size, (surface) => {
+      surface.getCanvas().drawImage(lazyImage, 0, 0);
+      return surface.makeImageSnapshot();
+    });
   } finally {
     lazyImage.dispose();
   }

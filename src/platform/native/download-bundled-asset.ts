@@ -1,0 +1,8 @@
+import { Asset } from 'expo-asset';
+
+/** Returns the `file:` URI of a Metro asset. A release build reads it from the app package. */
+export async function downloadBundledAsset(moduleId: number): Promise<string> {
+  const { localUri, name } = await Asset.fromModule(moduleId).downloadAsync();
+  if (!localUri) throw new Error(`asset ${name} has no localUri`);
+  return localUri;
+}
