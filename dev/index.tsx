@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { createServices } from '@/platform/create-services';
 import { registerApp } from '@/register-app';
 import type { Services } from '@/services/services';
@@ -5,18 +7,23 @@ import type { Services } from '@/services/services';
 import { createFakeBilling } from './billing.fake';
 import { createDeviceConditions } from './device-conditions';
 import { exposeHarness } from './harness/expose-harness';
+import { createSwitchableMicrophone, type MicrophoneState } from './microphone.fake';
 import { BillingSection } from './panel/billing-section';
 import { DevPanel } from './panel/dev-panel';
 import { DeviceSection } from './panel/device-section';
+import { MicrophoneSection } from './panel/microphone-section';
 import { persistControls } from './persist-controls';
 
 const platformServices = createServices();
 const billing = createFakeBilling({}, (controls) => persistControls('billing', controls));
 const deviceConditions = createDeviceConditions((controls) => persistControls('device', controls));
+const microphoneControls = createStore<MicrophoneState>(() => ({ source: 'device' }));
+void persistControls('microphone', microphoneControls);
 
 const services: Services = {
   ...platformServices,
   billing,
+  microphone: createSwitchableMicrophone(platformServices.microphone, microphoneControls.getState),
   photoLibrary: deviceConditions.wrapPhotoLibrary(platformServices.photoLibrary),
   videoFileStore: deviceConditions.wrapVideoFileStore(platformServices.videoFileStore),
   videoWriter: deviceConditions.wrapVideoWriter(platformServices.videoWriter),
@@ -27,6 +34,7 @@ const stores = registerApp(services, {
     <DevPanel>
       <BillingSection controls={billing.controls} />
       <DeviceSection controls={deviceConditions.controls} />
+      <MicrophoneSection controls={microphoneControls} />
     </DevPanel>
   ),
 });

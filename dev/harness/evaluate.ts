@@ -8,6 +8,7 @@ import * as z from 'zod';
 import { createSubjectRecognizer } from '@/core/recognition/create-subject-recognizer';
 
 import { createNodeContext } from './create-node-context';
+import { evaluateTempoCase } from './evaluate-tempo';
 import { importFiles } from './import-files';
 import { recognizeCases } from './recognize-cases';
 import { runInBrowser } from './run-in-browser';
@@ -21,6 +22,7 @@ const caseSchema = z.discriminatedUnion('type', [
     subjectPoint: z.tuple([z.number(), z.number()]).optional(),
   }),
   z.object({ type: z.literal('text'), files, subjectText: z.string().min(1) }),
+  z.object({ type: z.literal('tempo'), files }),
 ]);
 
 type EvaluationCase = z.infer<typeof caseSchema>;
@@ -50,13 +52,21 @@ async function recognizeInPage(
 
 async function evaluateCases(cases: readonly EvaluationCase[]): Promise<unknown[]> {
   const results = new Map<EvaluationCase, unknown>();
-  const subjectCases = cases;
+  const subjectCases = cases.filter((evaluationCase) => evaluationCase.type !== 'tempo');
   if (subjectCases.length > 0) {
     const subjectResults =
       process.env.RASTERIZER === 'skia'
         ? await recognizeWithSkia(subjectCases)
         : await runInBrowser((page) => recognizeInPage(page, subjectCases));
     subjectCases.forEach((subjectCase, index) => results.set(subjectCase, subjectResults[index]));
+  }
+  const tempoCases = cases.filter(({ type }) => type === 'tempo');
+  if (tempoCases.length > 0) {
+    await runInBrowser(async (page) => {
+      for (const tempoCase of tempoCases) {
+        results.set(tempoCase, await evaluateTempoCase(page, tempoCase));
+      }
+    });
   }
   return cases.map((evaluationCase) => results.get(evaluationCase));
 }

@@ -6,6 +6,7 @@ import type { Stores } from '@/stores/create-stores';
 
 import type { FakeBillingState } from '../billing.fake';
 import type { DeviceState } from '../device-conditions';
+import { estimateFileTempo } from './estimate-file-tempo';
 import { recognizeCases } from './recognize-cases';
 import { waitForRecognition } from './wait-for-recognition';
 
@@ -24,6 +25,7 @@ function createHarness(context: HarnessContext) {
       context.billingControls.setState({ tier, expiresAt: null });
       await context.stores.entitlement.getState().refreshEntitlement();
     },
+    estimateFileTempo,
     recognizeCases,
     waitForRecognition: (projectId: string) => waitForRecognition(context.stores, projectId),
   };

@@ -1,6 +1,6 @@
 import { type ErrorCode, getErrorCode } from '@/core/errors';
 
-const MESSAGES: Record<ErrorCode, string> = {
+export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   aborted: 'Cancelled.',
   photoMissing: 'A photo is no longer in your library.',
   photoUnavailable: 'A photo couldn’t be loaded. Check your connection and photo access.',
@@ -25,5 +25,5 @@ const MESSAGES: Record<ErrorCode, string> = {
 /** Returns user-facing text for any thrown value. Exception text never reaches a screen. */
 export function describeError(error: unknown): string {
   const code = getErrorCode(error);
-  return code ? MESSAGES[code] : 'Something went wrong. Please try again.';
+  return code ? ERROR_MESSAGES[code] : 'Something went wrong. Please try again.';
 }

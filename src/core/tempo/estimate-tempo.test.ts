@@ -58,7 +58,9 @@ test('the phase is the time since the last beat', () => {
 test('noise, a held chord and three isolated clicks are rejected', () => {
   const noise = synthesizeSignal({ type: 'noise' }, 16_000, 10);
   const { sin } = Math;
-  const chord = noise.map((_, index) => sin(index * 0.173) + sin(index * 0.218) + sin(index * 0.259));
+  const chord = noise.map(
+    (_, index) => sin(index * 0.173) + sin(index * 0.218) + sin(index * 0.259),
+  );
   const clicks = synthesizeSignal({ type: 'metronome', bpm: 120 }, 16_000, 10).fill(0, 20_000);
   for (const samples of [noise, chord, clicks]) {
     expect(estimateTempo(computeFrames(samples))?.confidence).toBeLessThan(MIN_TEMPO_CONFIDENCE);

@@ -25,7 +25,10 @@ export function ListenLayout({
   }, [announcement]);
 
   return (
-    <Screen isScrollable header={<ScreenHeader title="Listen" onDismiss={onClose} />} footer={footer}>
+    <Screen
+      isScrollable
+      header={<ScreenHeader title="Listen" onDismiss={onClose} />}
+      footer={footer}>
       <View role={announcement ? 'alert' : undefined} style={styles.content}>
         {children}
       </View>

@@ -85,7 +85,12 @@ export function ResultView({ result, onApply, onRetry, onClose }: ResultViewProp
 const styles = StyleSheet.create({
   bpm: { fontSize: 56, lineHeight: 64 },
   adjustments: { maxWidth: 320, gap: SPACING.sm },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.sm },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+  },
   actions: { flexDirection: 'row', gap: SPACING.sm },
   retry: { flex: 1 },
   apply: { flex: 2 },
