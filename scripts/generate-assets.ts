@@ -5,12 +5,14 @@ import { copyHeicDecoder } from './assets/heic-decoder';
 
 import { copyOnnxRuntime } from './assets/copy-onnx-runtime';
 import { generateFaceModels } from './assets/generate-face-models';
+import { generateTextModels } from './assets/generate-text-models';
 
 async function generateAssets(): Promise<void> {
   mkdirSync('assets/generated', { recursive: true });
   mkdirSync('public/generated', { recursive: true });
   generateFaceModels();
   cpSync('assets/models', 'assets/generated/models', { recursive: true });
+  generateTextModels();
   copyOnnxRuntime();
   copyHeicDecoder();
   // Expo serves only the public directory beside the entry's package.json.

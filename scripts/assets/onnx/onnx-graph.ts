@@ -141,7 +141,7 @@ export class OnnxGraph {
     return `added_${this.valueCount++}`;
   }
 
-  private appendNode(
+  appendNode(
     opType: string,
     inputs: readonly string[],
     outputs: string[],

@@ -8,14 +8,16 @@ import type { Tensor } from './types';
 export interface CropRegion extends Size {
   readonly center: Point;
   readonly angle: number;
+  /** Shears it into a parallelogram: the shift along its width for each pixel of height. */
+  readonly slant?: number;
 }
 
 /** Maps pixels of a crop of `cropSize` to image pixels. Pass a size of 1 x 1 for 0..1 input. */
 export function getCropMatrix(region: CropRegion, cropSize: Size): Matrix {
   const [cos, sin] = [Math.cos(region.angle), Math.sin(region.angle)];
-  const { width, height } = region;
+  const { width, height, slant = 0 } = region;
   return multiplyMatrices(
-    [cos, sin, -sin, cos, ...region.center],
+    [cos, sin, slant * cos - sin, slant * sin + cos, ...region.center],
     [width / cropSize.width, 0, 0, height / cropSize.height, -width / 2, -height / 2],
   );
 }
