@@ -58,6 +58,6 @@ export async function writeProject(store: KeyValueStore, project: Project): Prom
 }
 
 export async function deleteProjectRecord(store: KeyValueStore, projectId: string): Promise<void> {
-  await store.removeItem(SUMMARY_PREFIX + projectId);
   await store.removeItem(PROJECT_PREFIX + projectId);
+  await store.removeItem(SUMMARY_PREFIX + projectId);
 }
