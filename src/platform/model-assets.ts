@@ -6,4 +6,6 @@ export const MODEL_ASSETS: Readonly<Record<ModelName, number>> = {
   faceMesh: require('@/assets/generated/models/face-mesh.onnx'),
   faceEmbedding: require('@/assets/generated/models/face-embedding.onnx'),
   pet: require('@/assets/generated/models/pet.onnx'),
+  textDetector: require('@/assets/generated/models/text-detector.onnx'),
+  textRecognizer: require('@/assets/generated/models/text-recognizer.onnx'),
 };

@@ -7,6 +7,7 @@ import type { DecodedPhoto } from '../scene/rasterizer';
 import { decodeDetection, encodeDetection } from './detection-codec';
 import { createPersonDetector } from './person/create-person-detector';
 import { createPetDetector } from './pet/create-pet-detector';
+import { createTextDetector } from './text/create-text-detector';
 import type {
   Detection,
   DetectionRequest,
@@ -24,6 +25,7 @@ function createDetectors(context: DetectorContext): DetectorTable {
   return {
     person: createPersonDetector(context),
     pet: createPetDetector(context),
+    text: createTextDetector(context),
   };
 }
 

@@ -1,3 +1,4 @@
+import { decodeJson, encodeJson } from '../json-bytes';
 import type { Candidate, Detection } from './types';
 
 type StoredCandidate = Omit<Candidate, 'embedding'> & { readonly embedding?: number[] };
@@ -11,18 +12,14 @@ export function encodeDetection(detection: Detection): Uint8Array {
       embedding ? { ...candidate, embedding: Array.from(embedding) } : candidate,
     ),
   };
-  return new TextEncoder().encode(JSON.stringify(stored));
+  return encodeJson(stored);
 }
 
-/** Returns null for a truncated entry, which a process that was killed in mid-write can leave. */
 export function decodeDetection(bytes: Uint8Array): Detection | null {
-  try {
-    const stored: StoredDetection = JSON.parse(new TextDecoder().decode(bytes));
-    const candidates = stored.candidates.map(({ embedding, ...candidate }) =>
-      embedding ? { ...candidate, embedding: Float32Array.from(embedding) } : candidate,
-    );
-    return { ...stored, candidates };
-  } catch {
-    return null;
-  }
+  const stored = decodeJson<StoredDetection>(bytes);
+  if (!stored) return null;
+  const candidates = stored.candidates.map(({ embedding, ...candidate }) =>
+    embedding ? { ...candidate, embedding: Float32Array.from(embedding) } : candidate,
+  );
+  return { ...stored, candidates };
 }

@@ -1,0 +1,44 @@
+import type { CropRegion } from '../crop';
+import { getMeanProbability } from './ctc';
+import type { PhotoReader } from './photo-reader';
+import { rotateRegion } from './region';
+import type { Line } from './types';
+import { getCharacterTokens } from './word-geometry';
+
+/** A line with this mean probability needs no reading in another direction. */
+const MIN_CLEAR_PROBABILITY = 0.85;
+const STEEP_ANGLE = Math.PI / 3;
+
+/** Each character counts by how far its probability exceeds one half. */
+function getEvidence(line: Line): number {
+  return getCharacterTokens(line).reduce((sum, { probability }) => sum + probability - 0.5, 0);
+}
+
+function isClearLine(line: Line): boolean {
+  return getMeanProbability(getCharacterTokens(line)) > MIN_CLEAR_PROBABILITY;
+}
+
+/**
+ * Reads `region` in its most legible direction. The choice ignores the query, so that an upright
+ * "6" or "ON" is never turned into "9" or "NO".
+ */
+export async function readRegion(
+  reader: PhotoReader,
+  region: CropRegion,
+  canBeUpsideDown = false,
+): Promise<Line> {
+  const isSteep = Math.abs(Math.cos(region.angle)) < Math.cos(STEEP_ANGLE);
+  const forward = Math.cos(region.angle) < 0 ? rotateRegion(region, 2) : region;
+  const directions = isSteep || canBeUpsideDown ? [forward, rotateRegion(forward, 2)] : [forward];
+  // One upright character is higher than wide, like a short word on its side.
+  if (isSteep && region.width < 2.2 * region.height) {
+    directions.unshift(rotateRegion(region, Math.sin(region.angle) > 0 ? -1 : 1));
+  }
+  const lines: Line[] = [];
+  for (const direction of directions) {
+    const line = await reader.readLine(direction);
+    if (Math.cos(direction.angle) > Math.cos(STEEP_ANGLE) && isClearLine(line)) return line;
+    lines.push(line);
+  }
+  return lines.reduce((best, line) => (getEvidence(line) > getEvidence(best) ? line : best));
+}
