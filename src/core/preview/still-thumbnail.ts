@@ -1,4 +1,4 @@
-import type { Size } from '../geometry/types';
+import type { Matrix, Size } from '../geometry/types';
 import type { ProjectPhoto, SubjectType } from '../project/schema';
 import { createBlurImage } from '../scene/blur';
 import { getAlignmentMatrix, getFitMatrix } from '../scene/placement';
@@ -20,17 +20,21 @@ export type StillPhoto = Pick<
   'assetId' | 'width' | 'height' | 'anchors' | 'rotation'
 >;
 
-/** Returns the photo over its blur: aligned when it has anchors, otherwise filling `size`. */
-export function buildStillScene(photo: StillPhoto, subjectType: SubjectType, size: Size): Scene {
-  const { assetId, anchors } = photo;
+/** Aligns the photo when it has anchors, and otherwise fills `size` with it. */
+export function getStillMatrix(photo: StillPhoto, subjectType: SubjectType, size: Size): Matrix {
+  const { anchors } = photo;
+  if (!anchors) return getFitMatrix(photo, size, 'cover');
+  return getAlignmentMatrix(
+    { ...photo, anchors },
+    [size.width / 2, size.height * 0.44],
+    SUBJECT_SIZES[subjectType] * size.width,
+  );
+}
+
+/** Returns the photo, transformed by `matrix`, over its blur. */
+export function buildStillScene(photo: StillPhoto, matrix: Matrix, size: Size): Scene {
+  const { assetId } = photo;
   const coverMatrix = getFitMatrix(photo, size, 'cover');
-  const matrix = anchors
-    ? getAlignmentMatrix(
-        { ...photo, anchors },
-        [size.width / 2, size.height * 0.44],
-        SUBJECT_SIZES[subjectType] * size.width,
-      )
-    : coverMatrix;
   return {
     ...size,
     layers: [
@@ -61,7 +65,8 @@ export function loadStillThumbnail(
     async (proxy) => {
       const images = { photo: proxy, blur: await createBlurImage(context.rasterizer, proxy) };
       try {
-        const scene = buildStillScene(photo, subjectType, THUMBNAIL_SIZE);
+        const matrix = getStillMatrix(photo, subjectType, THUMBNAIL_SIZE);
+        const scene = buildStillScene(photo, matrix, THUMBNAIL_SIZE);
         return await context.rasterizer.renderJpeg(scene, (source) => images[source.variant], 0.8);
       } finally {
         images.blur.dispose();

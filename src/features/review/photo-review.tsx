@@ -1,0 +1,190 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { ConfirmDialog } from '@/components/confirm-dialog';
+import { EmptyState } from '@/components/empty-state';
+import { LoadingState } from '@/components/loading-state';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { ThemedText } from '@/components/themed-text';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
+import type { Size } from '@/core/geometry/types';
+import { saveManualAnchors } from '@/core/project/alignment-edits';
+import { type AlignedPhoto, isIncluded } from '@/core/project/photos';
+import type { Project, ProjectPhoto } from '@/core/project/schema';
+import { useProjectEditor } from '@/hooks/use-project-editor';
+import { useStores } from '@/stores/stores-context';
+import { describeError } from '@/utils/describe-error';
+import { playHaptic } from '@/utils/haptics';
+
+import { HintBar } from './hint-bar';
+import { canSaveDraft } from './marker-draft';
+import { ReviewActions } from './review-actions';
+import { getHint } from './review-texts';
+import { ReviewTools } from './review-tools';
+import { ReviewStage } from './stage/review-stage';
+import { useCandidates } from './use-candidates';
+import { useMarkerEditor } from './use-marker-editor';
+import { usePhotoImages } from './use-photo-images';
+import type { ReviewQueue } from './use-review-queue';
+
+interface PhotoReviewProps {
+  readonly project: Project;
+  readonly photo: ProjectPhoto;
+  readonly queue: ReviewQueue;
+  onAcceptAll?(): void;
+}
+
+/** The video loops, so its last photo precedes the first. */
+function findPreviousPhoto({ photos }: Project, photo: ProjectPhoto): AlignedPhoto | undefined {
+  const index = photos.indexOf(photo);
+  return [...photos.slice(index + 1), ...photos.slice(0, index)].filter(isIncluded).at(-1);
+}
+
+export function PhotoReview({
+  project,
+  photo,
+  queue,
+  onAcceptAll,
+}: PhotoReviewProps): ReactElement {
+  const { recognition } = useStores();
+  const hasModelError =
+    useStore(recognition, (state) => state.hasModelError) && photo.alignStatus === 'pending';
+  const { editProject } = useProjectEditor(project.id);
+  const [stageSize, setStageSize] = useState<Size>({ width: 1, height: 1 });
+  const [isOverlayVisible, setIsOverlayVisible] = useState(false);
+  const [unconfirmedExit, setUnconfirmedExit] = useState<(() => void) | null>(null);
+  const context = { photo, subjectType: project.subjectType, stageSize };
+  const editor = useMarkerEditor(project.id, context);
+  const { images, error, retryLoading } = usePhotoImages(photo);
+  const candidates = useCandidates(project, photo);
+  const previousPhoto = findPreviousPhoto(project, photo);
+  const { draft } = editor;
+  const canSave = images !== null && canSaveDraft(draft, context);
+
+  function saveMarkers(exitPhoto = queue.finishPhoto): void {
+    editProject((current) => saveManualAnchors(current, photo.id, draft.anchors));
+    playHaptic('success');
+    exitPhoto();
+  }
+
+  function requestExit(exitPhoto: () => void): void {
+    if (draft.isModified && canSave) setUnconfirmedExit(() => exitPhoto);
+    else exitPhoto();
+  }
+
+  const isComplete =
+    project.subjectType === 'custom' && !photo.anchors && draft.isPlacedByTaps && canSave;
+  const handleCompletion = useEffectEvent(saveMarkers);
+  useEffect(() => {
+    if (isComplete) handleCompletion();
+  }, [isComplete]);
+
+  const header = (
+    <ScreenHeader title="Review" onDismiss={() => requestExit(queue.closeReview)}>
+      {onAcceptAll && (
+        <Button
+          label="Accept all"
+          variant="plain"
+          isCompact
+          onPress={() => requestExit(onAcceptAll)}
+        />
+      )}
+      <ThemedText variant="subheadline" color="textSecondary" isTabular>
+        {queue.photos.length > 1
+          ? `${queue.index + 1} of ${queue.photos.length}`
+          : `Photo ${project.photos.indexOf(photo) + 1}`}
+      </ThemedText>
+    </ScreenHeader>
+  );
+  const placeholder = error ? (
+    <ScrollView contentContainerStyle={styles.message}>
+      <EmptyState
+        icon="missingPhoto"
+        title="Can’t open this photo"
+        message={describeError(error)}
+        action={{ label: 'Try again', variant: 'secondary', onPress: retryLoading }}
+      />
+    </ScrollView>
+  ) : (
+    <LoadingState />
+  );
+
+  return (
+    <Screen width="full" header={header}>
+      {hasModelError && (
+        <Banner
+          tone="error"
+          message="Automatic alignment couldn’t start. You can place the markers yourself."
+          action={{ label: 'Retry', onPress: () => recognition.getState().retryRecognition() }}
+          style={styles.banner}
+        />
+      )}
+      <View
+        style={styles.stage}
+        onLayout={({ nativeEvent: { layout } }) => {
+          if (layout.width > 0 && layout.height > 0)
+            setStageSize({ width: layout.width, height: layout.height });
+        }}>
+        {images ? (
+          <ReviewStage
+            editor={editor}
+            images={images}
+            candidates={candidates}
+            previousPhoto={previousPhoto}
+            isOverlayVisible={isOverlayVisible}
+            isLocked={queue.isLocked}
+          />
+        ) : (
+          placeholder
+        )}
+      </View>
+      <View style={styles.controls}>
+        <HintBar
+          hint={
+            images
+              ? getHint(draft, context, { hasGuide: Boolean(previousPhoto), hasModelError })
+              : ''
+          }
+          queue={queue}
+          onOpenIndex={(index) => requestExit(() => queue.openIndex(index))}
+        />
+        <ReviewTools
+          projectId={project.id}
+          editor={editor}
+          hasPreviousPhoto={Boolean(previousPhoto)}
+          isOverlayVisible={isOverlayVisible}
+          onToggleOverlay={() => setIsOverlayVisible(!isOverlayVisible)}
+        />
+        <ReviewActions
+          projectId={project.id}
+          photo={photo}
+          queue={queue}
+          canSave={canSave}
+          onSave={() => saveMarkers()}
+        />
+      </View>
+      {unconfirmedExit && (
+        <ConfirmDialog
+          title="Save these markers?"
+          message="You moved the markers on this photo."
+          actions={[
+            { label: 'Save markers', onPress: () => saveMarkers(unconfirmedExit) },
+            { label: 'Discard', onPress: unconfirmedExit },
+          ]}
+          onClose={() => setUnconfirmedExit(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
+  stage: { flex: 1, overflow: 'hidden' },
+  message: { flexGrow: 1 },
+  controls: { width: '100%', maxWidth: MAX_CONTENT_WIDTH.column, alignSelf: 'center' },
+});
