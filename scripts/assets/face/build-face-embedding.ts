@@ -61,7 +61,7 @@ function addWeights(graph: OnnxGraph): Map<string, string> {
   return values;
 }
 
-/** dlib's face ResNet. Maps a 150 x 150 face chip to `embedding` [1, 128]. */
+/** dlib's face ResNet. Maps a 150 x 150 face chip to the unit vector `embedding` [1, 128]. */
 export function buildFaceEmbedding(): Uint8Array {
   const graph = new OnnxGraph();
   const weights = addWeights(graph);
@@ -103,5 +103,9 @@ export function buildFaceEmbedding(): Uint8Array {
     for (const name of blockNames) features = addResidual(addBranch(features, name, 1), features);
   }
   const means = graph.addNode('ReduceMean', [features], { axes: [2, 3], keepdims: 0 });
-  return graph.serialize({ embedding: graph.addNode('MatMul', [means, weights.get('fc')!]) });
+  const descriptor = graph.addNode('MatMul', [means, weights.get('fc')!]);
+  // Directions separate people better than the raw descriptors do.
+  return graph.serialize({
+    embedding: graph.addNode('Div', [descriptor, graph.addNode('ReduceL2', [descriptor])]),
+  });
 }

@@ -1,35 +1,49 @@
 import { normalizePoint } from '../../geometry/point';
+import type { RasterImage } from '../../scene/rasterizer';
 import type { Candidate, SubjectDetector } from '../types';
 import { computeFaceEmbedding } from './compute-face-embedding';
-import { detectFaceBoxes, type FaceBox, type ModelContext } from './detect-face-boxes';
-import { createTileRegions, removeDuplicateFaces } from './face-regions';
-import { locateLandmarks } from './locate-landmarks';
+import { detectFaceBoxes, type ModelContext } from './detect-face-boxes';
+import { createTileRegions } from './face-regions';
+import { findFaces } from './find-faces';
+import type { Face } from './locate-landmarks';
 
-const MAX_PHOTO_SIZE = 1600;
-const MIN_SCORE = 0.5;
+/** A face of a tenth of the long side then fills the identity model's input. */
+const PHOTO_SIZE = 1500;
+const SCREENING_SIZE = 384;
+const MIN_SCREENING_SCORE = 0.4;
+
+async function createCandidate(
+  context: ModelContext,
+  photo: RasterImage,
+  face: Face,
+): Promise<Candidate> {
+  const [centerX, centerY] = normalizePoint(face.center, photo);
+  const [width, height] = normalizePoint([face.size, face.size], photo);
+  return {
+    anchors: [normalizePoint(face.eyes[0], photo), normalizePoint(face.eyes[1], photo)],
+    box: { x: centerX - width / 2, y: centerY - height / 2, width, height },
+    confidence: face.score,
+    embedding: await computeFaceEmbedding(context, photo, face),
+  };
+}
+
+const getProminence = ({ size, score }: Face): number => size * score ** 2;
 
 export function createPersonDetector(context: ModelContext): SubjectDetector {
-  return async (_request, loadPhoto) => {
-    const photo = await loadPhoto(MAX_PHOTO_SIZE);
-    const boxes: FaceBox[] = [];
-    for (const region of [1, 0.45].flatMap((fraction) => createTileRegions(photo, fraction))) {
-      boxes.push(...(await detectFaceBoxes(context, photo, region, MIN_SCORE)));
+  return async ({ effort }, loadPhoto) => {
+    if (effort === 'screening') {
+      const thumbnail = await loadPhoto(SCREENING_SIZE);
+      const region = createTileRegions(thumbnail, 1)[0]!;
+      const boxes = await detectFaceBoxes(context, thumbnail, region, MIN_SCREENING_SCORE);
+      if (boxes.length === 0) return { photoSize: thumbnail.originalSize, candidates: [] };
     }
+    const photo = await loadPhoto(PHOTO_SIZE);
+    const faces = await findFaces(context, photo, effort === 'thorough');
     const candidates: Candidate[] = [];
-    for (const box of removeDuplicateFaces(boxes)) {
-      const face = await locateLandmarks(
-        context,
-        photo,
-        await locateLandmarks(context, photo, box),
-      );
-      const [x, y] = normalizePoint(face.center, photo);
-      const [width, height] = normalizePoint([face.size, face.size], photo);
-      candidates.push({
-        anchors: [normalizePoint(face.eyes[0], photo), normalizePoint(face.eyes[1], photo)],
-        box: { x: x - width / 2, y: y - height / 2, width, height },
-        confidence: face.score,
-        embedding: await computeFaceEmbedding(context, photo, face),
-      });
+    for (const face of faces.sort(
+      (first, second) => getProminence(second) - getProminence(first),
+    )) {
+      candidates.push(await createCandidate(context, photo, face));
     }
     return { photoSize: photo.originalSize, candidates };
   };
