@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createServices } from '@/platform/create-services';
 import { registerApp } from '@/register-app';
 import type { Services } from '@/services/services';
 
@@ -13,8 +12,9 @@ import { DevPanel } from './panel/dev-panel';
 import { DeviceSection } from './panel/device-section';
 import { MicrophoneSection } from './panel/microphone-section';
 import { persistControls } from './persist-controls';
+import { createSampleServices } from './samples/create-sample-services';
 
-const platformServices = createServices();
+const platformServices = createSampleServices();
 const billing = createFakeBilling({}, (controls) => persistControls('billing', controls));
 const deviceConditions = createDeviceConditions((controls) => persistControls('device', controls));
 const microphoneControls = createStore<MicrophoneState>(() => ({ source: 'device' }));

@@ -2,6 +2,7 @@
 import { cpSync, mkdirSync } from 'node:fs';
 
 import { copyHeicDecoder } from './assets/heic-decoder';
+import { writePlaceTable } from './assets/place-table';
 
 import { copyOnnxRuntime } from './assets/copy-onnx-runtime';
 import { generateFaceModels } from './assets/generate-face-models';
@@ -15,6 +16,7 @@ async function generateAssets(): Promise<void> {
   generateTextModels();
   copyOnnxRuntime();
   copyHeicDecoder();
+  writePlaceTable();
   // Expo serves only the public directory beside the entry's package.json.
   cpSync('public', 'dev/public', { recursive: true });
 }

@@ -7,6 +7,7 @@ import type { Stores } from '@/stores/create-stores';
 import type { FakeBillingState } from '../billing.fake';
 import type { DeviceState } from '../device-conditions';
 import { estimateFileTempo } from './estimate-file-tempo';
+import { createSampleProject, type SampleProjectOptions } from './create-sample-project';
 import { recognizeCases } from './recognize-cases';
 import { waitForRecognition } from './wait-for-recognition';
 
@@ -20,6 +21,7 @@ export interface HarnessContext {
 function createHarness(context: HarnessContext) {
   return {
     ...context,
+    createSampleProject: (options: SampleProjectOptions) => createSampleProject(context, options),
     /** Sets the tier of the fake Billing, and resolves once the app has fetched it. */
     async setTier(tier: Tier): Promise<void> {
       context.billingControls.setState({ tier, expiresAt: null });

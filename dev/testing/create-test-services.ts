@@ -19,6 +19,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     keyValueStore: createMemoryKeyValueStore(),
     cacheStore: createMemoryCacheStore(),
     photoLibrary,
+    findPlaceName: async () => null,
     rasterizer: createBlankRasterizer(photoLibrary),
     SceneView: () => null,
     subjectRecognizer: {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createPlaceFinder } from '@/core/places/place-finder';
 import type { Services } from '@/services/services';
 
 import { keepScreenAwake } from './keep-screen-awake';
@@ -9,6 +10,7 @@ import { createVideoWriter } from './web/export/video-writer';
 import { createKeyValueStore } from './web/key-value-store';
 import { createMicrophone } from './web/microphone';
 import { createPhotoLibrary } from './web/photos/photo-library';
+import { loadPlaceTable } from './web/place-table';
 import { createPooledRecognizer } from './web/recognition/pooled-recognizer';
 import { createPooledRasterizer } from './web/scene/pooled-rasterizer';
 import { SceneView } from './web/scene/scene-view';
@@ -21,6 +23,7 @@ export function createServices(): Services {
     keyValueStore: createKeyValueStore(),
     cacheStore,
     photoLibrary: createPhotoLibrary(cacheStore),
+    findPlaceName: createPlaceFinder(loadPlaceTable),
     rasterizer: createPooledRasterizer(),
     SceneView,
     subjectRecognizer: createPooledRecognizer(),

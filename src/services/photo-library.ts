@@ -10,6 +10,8 @@ export interface Album {
   readonly id: string;
   readonly title: string;
   readonly assetCount: number;
+  /** The order in which the picker first shows the album. Defaults to `newestFirst`. */
+  readonly order?: AssetQuery['order'];
 }
 
 export interface LibraryAsset {

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { CacheStore } from '@/core/cache-store';
 import type { VideoFileStore, VideoWriter } from '@/core/export/types';
 import type { Size } from '@/core/geometry/types';
+import type { PlaceFinder } from '@/core/places/place-finder';
 import type { SubjectRecognizer } from '@/core/recognition/types';
 import type { ImageLookup, Rasterizer } from '@/core/scene/rasterizer';
 import type { Scene } from '@/core/scene/types';
@@ -28,6 +29,7 @@ export interface Services {
   readonly keyValueStore: KeyValueStore;
   readonly cacheStore: CacheStore;
   readonly photoLibrary: PhotoLibrary;
+  readonly findPlaceName: PlaceFinder;
   readonly rasterizer: Rasterizer;
   readonly SceneView: ComponentType<SceneViewProps>;
   readonly subjectRecognizer: SubjectRecognizer;

@@ -2,6 +2,7 @@ import type { Services } from '@/services/services';
 
 import { createEntitlementStore, type EntitlementStore } from './entitlement-store';
 import { createExportStore, type ExportStore } from './export-store';
+import { completePendingMetadata } from './photo-metadata';
 import { createProjectStore, type ProjectStore } from './project-store';
 import { createRecognitionStore, type RecognitionStore } from './recognition-store';
 import { createSettingsStore, type SettingsStore } from './settings-store';
@@ -20,6 +21,7 @@ export function createStores(services: Services): Stores {
   const entitlement = createEntitlementStore(services);
   const getTier = () => entitlement.getState().tier;
   const projects = createProjectStore(services, getTier);
+  completePendingMetadata(services, projects);
   return {
     entitlement,
     exports: createExportStore(services, projects, getTier),

@@ -48,7 +48,7 @@ export function createProjectPhoto(
   subjectType: SubjectType,
 ): ProjectPhoto {
   // Fields are listed so that other library metadata, such as coordinates, is never stored.
-  const { assetId, width, height, takenAt, placeName } = input;
+  const { assetId, width, height, takenAt, placeName, isMetadataPending } = input;
   const alignStatus = getUnalignedStatus(subjectType);
   return {
     id,
@@ -57,6 +57,7 @@ export function createProjectPhoto(
     height,
     takenAt,
     placeName,
+    ...(isMetadataPending && { isMetadataPending }),
     rotation: 0,
     alignStatus,
     anchors: null,

@@ -36,6 +36,8 @@ export const photoSchema = z.object({
   /** Wall-clock time at the capture's location, without an offset: `2024-05-31T23:30:00`. */
   takenAt: z.nullable(z.string()),
   placeName: z.nullable(z.string()),
+  /** Present while the size, `takenAt` or `placeName` is provisional. */
+  isMetadataPending: z.optional(z.boolean()),
 });
 
 const subjectRefSchema = z.object({
@@ -103,5 +105,5 @@ export type Timing = Pick<
 /** What the library knows about a photo that is added to a project. */
 export type PhotoInput = Pick<
   ProjectPhoto,
-  'assetId' | 'width' | 'height' | 'takenAt' | 'placeName'
+  'assetId' | 'width' | 'height' | 'takenAt' | 'placeName' | 'isMetadataPending'
 >;

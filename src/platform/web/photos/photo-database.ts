@@ -121,7 +121,7 @@ export async function listAlbums(): Promise<Album[]> {
   const albums = await (await getPhotoDatabase()).getAll('albums');
   return albums
     .filter(({ id }) => id !== LIBRARY_ALBUM_ID)
-    .map(({ id, assetCount }) => ({ id, title: id, assetCount }));
+    .map(({ id, assetCount }) => ({ id, title: id, assetCount, order: 'oldestFirst' }));
 }
 
 export async function getLibraryByteCount(): Promise<number> {
