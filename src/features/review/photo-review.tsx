@@ -124,6 +124,7 @@ export function PhotoReview({
         />
       )}
       <View
+        testID="review-stage"
         style={styles.stage}
         onLayout={({ nativeEvent: { layout } }) => {
           if (layout.width > 0 && layout.height > 0)
