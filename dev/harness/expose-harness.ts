@@ -8,6 +8,7 @@ import type { FakeBillingState } from '../billing.fake';
 import type { DeviceState } from '../device-conditions';
 import { estimateFileTempo } from './estimate-file-tempo';
 import { createSampleProject, type SampleProjectOptions } from './create-sample-project';
+import { createAlignedProject } from './create-aligned-project';
 import { recognizeCases } from './recognize-cases';
 import { waitForRecognition } from './wait-for-recognition';
 
@@ -28,6 +29,7 @@ function createHarness(context: HarnessContext) {
       await context.stores.entitlement.getState().refreshEntitlement();
     },
     estimateFileTempo,
+    createAlignedProject: createAlignedProject.bind(null, context),
     recognizeCases,
     waitForRecognition: (projectId: string) => waitForRecognition(context.stores, projectId),
   };
