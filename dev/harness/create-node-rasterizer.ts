@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 
-import { getSkiaExports } from '@shopify/react-native-skia/lib/commonjs/headless';
+import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb';
 import sharp from 'sharp';
 
@@ -13,7 +13,7 @@ import {
   type SkiaRasterizer,
   type WorkletRunner,
 } from '@/platform/native/skia/rasterizer';
-import type { SkiaApi } from '@/platform/native/skia/types';
+import type { SkiaApi, Typefaces } from '@/platform/native/skia/types';
 
 const FONT_PATHS = {
   medium: require.resolve('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf'),
@@ -38,14 +38,19 @@ const decodePhotoFile: PhotoDecoder = async (filePath, maxSize) => {
   }
 };
 
+export async function loadNodeSkia(): Promise<{ skia: SkiaApi; typefaces: Typefaces }> {
+  await LoadSkiaWeb();
+  // The CommonJS build declares the same types a second time.
+  const skia = JsiSkApi(globalThis.CanvasKit) as unknown as SkiaApi;
+  const typefaces = await loadTypefaces(skia, (fontWeight) => readFile(FONT_PATHS[fontWeight]));
+  return { skia, typefaces };
+}
+
 /** Returns the phones' rasterizer on CanvasKit. An `assetId` is a file path. */
 export async function createNodeRasterizer(
   runWorklet: WorkletRunner = async (worklet, ...parameters) => worklet(...parameters),
 ): Promise<SkiaRasterizer> {
-  await LoadSkiaWeb();
-  // The headless build declares the same types a second time.
-  const skia = getSkiaExports().Skia as unknown as SkiaApi;
-  const typefaces = await loadTypefaces(skia, (fontWeight) => readFile(FONT_PATHS[fontWeight]));
+  const { skia, typefaces } = await loadNodeSkia();
   return createSkiaRasterizer({
     skia,
     decodePhoto: decodePhotoFile,

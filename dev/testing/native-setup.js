@@ -29,6 +29,9 @@ jest.mock('expo-linking', () => ({
 
 jest.mock('expo-glass-effect', () => ({ isLiquidGlassAvailable: () => false }));
 
+jest.mock('expo-media-library', () => require('./media-library-mock'));
+jest.mock('expo-media-library/legacy', () => require('./media-library-mock'));
+
 jest.mock('expo-video', () => ({
   VideoView: 'VideoView',
   useVideoPlayer(source, setUpPlayer) {

@@ -1,11 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AudioModule } from 'expo-audio';
 import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
+import { AppState } from 'react-native';
 
 import { createSubjectRecognizer } from '@/core/recognition/create-subject-recognizer';
 import type { Services } from '@/services/services';
 
 import { keepScreenAwake } from './keep-screen-awake';
 import { createCacheStore } from './native/cache-store';
+import { createMicrophone } from './native/microphone';
 import { createNativeModelRuntime } from './native/model-runtime';
 import { createPhotoDecoder, type PhotoUriResolver } from './native/photos/photo-decoder';
 import { createPhotoLibrary } from './native/photos/photo-library';
@@ -35,5 +39,6 @@ export function createServices({
     subjectRecognizer: createSubjectRecognizer({ rasterizer, modelRuntime, cacheStore }),
     ...createVideoServices(rasterizer),
     keepScreenAwake,
+    microphone: createMicrophone({ audioModule: AudioModule, appState: AppState, openSettings }),
   };
 }
