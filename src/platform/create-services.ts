@@ -4,10 +4,12 @@ import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { AppState } from 'react-native';
 
+import { createPlaceFinder } from '@/core/places/place-finder';
 import { createSubjectRecognizer } from '@/core/recognition/create-subject-recognizer';
 import type { Services } from '@/services/services';
 
 import { keepScreenAwake } from './keep-screen-awake';
+import { readBundledAsset } from './native/bundled-assets';
 import { createCacheStore } from './native/cache-store';
 import { createMicrophone } from './native/microphone';
 import { createNativeModelRuntime } from './native/model-runtime';
@@ -34,6 +36,9 @@ export function createServices({
     keyValueStore: { ...AsyncStorage, subscribeToExternalChanges: () => () => undefined },
     cacheStore,
     photoLibrary: createPhotoLibrary(),
+    findPlaceName: createPlaceFinder(() =>
+      readBundledAsset(require('@/assets/generated/places.bin')),
+    ),
     rasterizer,
     SceneView,
     subjectRecognizer: createSubjectRecognizer({ rasterizer, modelRuntime, cacheStore }),

@@ -2,7 +2,7 @@ import type { ModelRuntime } from '@/core/recognition/types';
 
 import { createModelRuntime } from '../create-model-runtime';
 import { MODEL_ASSETS } from '../model-assets';
-import { downloadBundledAsset } from './download-bundled-asset';
+import { downloadBundledAsset } from './bundled-assets';
 
 /** Leaves cores for the JavaScript, UI and rasterizer threads. */
 const INFERENCE_THREAD_COUNT = 2;

@@ -1,11 +1,10 @@
 import { Skia } from '@shopify/react-native-skia';
-import { File } from 'expo-file-system';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 
 import type { Services } from '@/services/services';
 
 import { SCENE_FONT_ASSETS } from '../../scene-fonts';
-import { downloadBundledAsset } from '../download-bundled-asset';
+import { readBundledAsset } from '../bundled-assets';
 import { loadTypefaces } from './load-typefaces';
 import { createSkiaRasterizer, type PhotoDecoder } from './rasterizer';
 import { createSceneView } from './scene-view';
@@ -19,8 +18,8 @@ export function createSkiaServices(
   let typefaces: Promise<Typefaces> | null = null;
 
   function getTypefaces(): Promise<Typefaces> {
-    typefaces ??= loadTypefaces(Skia, async (fontWeight) =>
-      new File(await downloadBundledAsset(SCENE_FONT_ASSETS[fontWeight])).bytes(),
+    typefaces ??= loadTypefaces(Skia, (fontWeight) =>
+      readBundledAsset(SCENE_FONT_ASSETS[fontWeight]),
     ).catch((error: unknown) => {
       typefaces = null;
       throw error;

@@ -1,3 +1,5 @@
+import { TextDecoder } from 'node:util';
+
 import { Skia, type SkPicture } from '@shopify/react-native-skia';
 import { act, render, screen } from '@testing-library/react-native';
 
@@ -23,6 +25,8 @@ function readViewPixels(): number[] {
 }
 
 test('shows the scene at its layout size, also after the image is disposed', async () => {
+  // CanvasKit needs UTF-16, which Expo's TextDecoder lacks.
+  Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder });
   const { skia, typefaces } = await loadNodeSkia();
   Object.assign(Skia, skia);
   const SceneView = createSceneView(async () => typefaces);
