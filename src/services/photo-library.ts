@@ -55,6 +55,8 @@ export interface PhotoImporter {
     files: readonly File[],
     options?: { signal?: AbortSignal; onProgress?(finishedCount: number): void },
   ): Promise<ImportResult>;
+  /** Returns every added photo, newest first. */
+  listAssetIds(): Promise<string[]>;
   removeAssets(assetIds: readonly string[]): Promise<void>;
   getByteCount(): Promise<number>;
 }

@@ -5,6 +5,7 @@ import { createExportStore, type ExportStore } from './export-store';
 import { completePendingMetadata } from './photo-metadata';
 import { createProjectStore, type ProjectStore } from './project-store';
 import { createRecognitionStore, type RecognitionStore } from './recognition-store';
+import { createSelectionStore, type SelectionStore } from './selection-store';
 import { createSettingsStore, type SettingsStore } from './settings-store';
 import { createToastStore, type ToastStore } from './toast-store';
 
@@ -13,6 +14,7 @@ export interface Stores {
   readonly exports: ExportStore;
   readonly projects: ProjectStore;
   readonly recognition: RecognitionStore;
+  readonly selection: SelectionStore;
   readonly settings: SettingsStore;
   readonly toasts: ToastStore;
 }
@@ -27,6 +29,7 @@ export function createStores(services: Services): Stores {
     exports: createExportStore(services, projects, getTier),
     projects,
     recognition: createRecognitionStore(services, projects),
+    selection: createSelectionStore(services),
     settings: createSettingsStore(services),
     toasts: createToastStore(),
   };

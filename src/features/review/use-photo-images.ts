@@ -1,53 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { getErrorCode } from '@/core/errors';
-import { loadPreviewImage, PROXY_SIZE } from '@/core/preview/proxy';
+import { PROXY_SIZE } from '@/core/preview/proxy';
 import type { ProjectPhoto } from '@/core/project/schema';
 import type { RasterImage } from '@/core/scene/rasterizer';
 import type { ImageSource } from '@/core/scene/types';
+import { useRasterImage } from '@/hooks/use-raster-image';
 import { useServices } from '@/services/services-context';
-
-const DETAIL_SIZE = 3072;
 
 export interface PhotoImages extends Readonly<Record<ImageSource['variant'], RasterImage>> {
   /** For zooming and the magnifier. It equals `photo` until the larger image is decoded. */
   readonly detail: RasterImage;
-}
-
-export interface ImageResult {
-  readonly image?: RasterImage;
-  readonly error?: unknown;
-}
-
-/** Owns a decoded image until a parameter changes. A new `attemptIndex` loads it again. */
-export function useRasterImage(
-  assetId: string | undefined,
-  variant: keyof PhotoImages,
-  attemptIndex = 0,
-): ImageResult {
-  const services = useServices();
-  const [result, setResult] = useState<ImageResult & { assetId?: string }>({});
-
-  useEffect(() => {
-    if (assetId === undefined) return;
-    let isCurrent = true;
-    const pendingImage =
-      variant === 'detail'
-        ? services.rasterizer.decodePhoto(assetId, DETAIL_SIZE)
-        : loadPreviewImage(services, { assetId, variant });
-    const pendingResult = pendingImage.then(
-      (image): ImageResult => ({ image }),
-      (error: unknown): ImageResult => ({ error }),
-    );
-    void pendingResult.then((loaded) => isCurrent && setResult({ ...loaded, assetId }));
-    return () => {
-      isCurrent = false;
-      setResult({});
-      void pendingResult.then(({ image }) => image?.dispose());
-    };
-  }, [assetId, attemptIndex, services, variant]);
-
-  return result.assetId === assetId ? result : {};
 }
 
 export function usePhotoImages({ assetId, width, height }: ProjectPhoto): {

@@ -12,6 +12,7 @@ import type { Candidate } from '@/core/recognition/types';
 import { createImageScene } from '@/core/scene/image-scene';
 import { buildStillScene } from '@/core/preview/still-thumbnail';
 import { getAlignmentMatrix } from '@/core/scene/placement';
+import { useRasterImage } from '@/hooks/use-raster-image';
 import { useServices } from '@/services/services-context';
 
 import {
@@ -22,7 +23,7 @@ import {
   zoomOnMarker,
 } from '../marker-draft';
 import type { MarkerEditor } from '../use-marker-editor';
-import { type PhotoImages, useRasterImage } from '../use-photo-images';
+import type { PhotoImages } from '../use-photo-images';
 import { getViewWidth } from '../viewport';
 import { CandidateStrip } from './candidate-strip';
 import { Marker } from './marker';

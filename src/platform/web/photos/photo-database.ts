@@ -4,6 +4,8 @@ import { AppError } from '@/core/errors';
 import { getCaptureTimeMs } from '@/core/photo/metadata';
 import type { Album, AssetMetadata, AssetQuery, LibraryAsset } from '@/services/photo-library';
 
+import { createPrefixRange } from '../indexed-db';
+
 /** The album that holds every photo. A directory's name is never empty. */
 const LIBRARY_ALBUM_ID = '';
 
@@ -115,6 +117,13 @@ export async function listAssets(query: AssetQuery): Promise<LibraryAsset[]> {
     assets.push({ id: cursor.primaryKey, captureTimeMs: Number.isFinite(timeMs) ? timeMs : null });
   }
   return assets;
+}
+
+export async function listAssetIds(): Promise<string[]> {
+  const range = createPrefixRange(LIBRARY_ALBUM_ID);
+  return (
+    await (await getPhotoDatabase()).getAllKeysFromIndex('assets', 'bySortKey', range)
+  ).reverse();
 }
 
 export async function listAlbums(): Promise<Album[]> {

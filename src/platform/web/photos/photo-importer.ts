@@ -4,7 +4,7 @@ import type { CacheStore } from '@/core/cache-store';
 import type { ImportFailure, LibraryAsset, PhotoImporter } from '@/services/photo-library';
 
 import type { WorkerPool } from '../workers/worker-pool';
-import { deletePhotos, getLibraryByteCount } from './photo-database';
+import { deletePhotos, getLibraryByteCount, listAssetIds } from './photo-database';
 import { getPhotoWorkerCount } from './photo-worker-pool';
 import type { PhotoWorkerApi } from './photo.worker';
 
@@ -54,6 +54,7 @@ export function createPhotoImporter(
         failures: outcomes.filter((outcome) => 'reason' in outcome),
       };
     },
+    listAssetIds,
     async removeAssets(assetIds) {
       await deletePhotos(assetIds);
       publishChange();

@@ -1,0 +1,52 @@
+import { Redirect, router, useNavigation } from 'expo-router';
+import { type ReactElement, useRef, useState } from 'react';
+
+import { useNavigate } from '@/hooks/use-navigate';
+import { useShowToast } from '@/hooks/use-show-toast';
+import { useServices } from '@/services/services-context';
+import { readPhotoInputs } from '@/stores/photo-metadata';
+import { getSelectedAssets } from '@/stores/selection-store';
+import { useStores } from '@/stores/stores-context';
+import { describeError } from '@/utils/describe-error';
+
+import { openManualReview } from './open-manual-review';
+import { suggestProjectName } from './project-name';
+import { type SubjectChoice, SubjectChooser } from './subject-chooser';
+
+/** Creates a project from the loaded selection. */
+export function NewProjectSubject(): ReactElement {
+  const services = useServices();
+  const { projects, selection } = useStores();
+  const navigation = useNavigation();
+  const { push } = useNavigate();
+  const showToast = useShowToast();
+  // A copy, because the selection is reset while this screen is still on display.
+  const [assets] = useState(() => getSelectedAssets(selection.getState(), null));
+  const isCreatedRef = useRef(false);
+
+  async function createProject({ subject, manualPhotoIndex }: SubjectChoice): Promise<void> {
+    const inputs = await readPhotoInputs(services, assets);
+    if (isCreatedRef.current || !navigation.isFocused()) return;
+    const name = suggestProjectName(subject.subjectText, selection.getState());
+    const project = await projects.getState().createProject({ ...subject, name }, inputs);
+    if (project === 'photoLimit') return push('/paywall?reason=photoLimit');
+    isCreatedRef.current = true;
+    // Back from the editor then leads to Projects.
+    router.dismissTo('/');
+    router.push(`/project/${project.id}`);
+    openManualReview(project, manualPhotoIndex);
+    selection.getState().resetSelection();
+  }
+
+  if (assets.length === 0) return <Redirect href="/picker" />;
+  return (
+    <SubjectChooser
+      assetIds={assets.map(({ id }) => id)}
+      currentSubject={null}
+      fallbackHref="/picker"
+      onChoose={(choice) =>
+        createProject(choice).catch((error: unknown) => showToast(describeError(error)))
+      }
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { format } from 'date-fns/format';
+
+import { MAX_PROJECT_NAME_LENGTH } from '@/core/project/schema';
+import type { Selection } from '@/stores/selection-store';
+
+function formatDateRange(startMs: number, endMs: number): string {
+  const isEqualAs = (pattern: string): boolean =>
+    format(startMs, pattern) === format(endMs, pattern);
+  if (isEqualAs('yyyy-MM-dd')) return format(startMs, 'd MMMM yyyy');
+  if (isEqualAs('yyyy-MM')) return format(startMs, 'MMMM yyyy');
+  if (isEqualAs('yyyy')) return `${format(startMs, 'MMM')}–${format(endMs, 'MMM yyyy')}`;
+  return `${format(startMs, 'yyyy')}–${format(endMs, 'yyyy')}`;
+}
+
+/** Names a new project after its word, else its album, else the dates of its photos. */
+export function suggestProjectName(
+  subjectText: string | null,
+  { album, assets }: Pick<Selection, 'album' | 'assets'>,
+): string {
+  const title = subjectText ?? album?.title.trim();
+  if (title) return title.slice(0, MAX_PROJECT_NAME_LENGTH);
+  const timesMs = assets.flatMap(({ captureTimeMs }) => captureTimeMs ?? []);
+  return timesMs.length > 0
+    ? formatDateRange(Math.min(...timesMs), Math.max(...timesMs))
+    : 'New video';
+}
