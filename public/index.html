@@ -9,6 +9,8 @@
       name="description"
       content="Turn your photos into a beat-synced video with one subject held in place." />
     <title>Beatlock</title>
+    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <style>
       :root {
         color-scheme: light dark;
