@@ -9,6 +9,8 @@ import {
 
 import { OPACITY } from '@/constants/theme';
 
+import { getControlKeyProps } from './control-keys';
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   readonly ref?: Ref<View>;
   readonly style?: StyleProp<ViewStyle>;
@@ -25,6 +27,7 @@ export function Touchable({
   return (
     <Pressable
       role="button"
+      {...getControlKeyProps(pressableProps.role)}
       {...pressableProps}
       style={({ pressed }) => [
         style,
