@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createLegalLinks } from '@/platform/legal-links';
 import { registerApp } from '@/register-app';
 import type { Services } from '@/services/services';
 
@@ -23,6 +24,7 @@ void persistControls('microphone', microphoneControls);
 const services: Services = {
   ...platformServices,
   billing,
+  legalLinks: createLegalLinks('https://example.com/terms', 'https://example.com/privacy'),
   microphone: createSwitchableMicrophone(platformServices.microphone, microphoneControls.getState),
   photoLibrary: deviceConditions.wrapPhotoLibrary(platformServices.photoLibrary),
   videoFileStore: deviceConditions.wrapVideoFileStore(platformServices.videoFileStore),

@@ -6,6 +6,7 @@ import { writePlaceTable } from './assets/place-table';
 
 import { copyOnnxRuntime } from './assets/copy-onnx-runtime';
 import { generateFaceModels } from './assets/generate-face-models';
+import { generateLicenses } from './assets/generate-licenses';
 import { generateTextModels } from './assets/generate-text-models';
 
 async function generateAssets(): Promise<void> {
@@ -17,6 +18,7 @@ async function generateAssets(): Promise<void> {
   copyOnnxRuntime();
   copyHeicDecoder();
   writePlaceTable();
+  generateLicenses();
   // Expo serves only the public directory beside the entry's package.json.
   cpSync('public', 'dev/public', { recursive: true });
 }

@@ -6,6 +6,7 @@ import { chromium, type Page } from '@playwright/test';
 
 import { buildWebApp } from './build-web-app';
 import { CHROMIUM_LAUNCH_OPTIONS } from './environment';
+import { openApp } from './open-app';
 import { serveDirectory } from './serve-directory';
 
 /**
@@ -26,8 +27,7 @@ export async function runInBrowser<Result>(
     try {
       const page = await context.newPage();
       page.on('pageerror', (error) => console.error(error));
-      await page.goto('/');
-      await page.waitForFunction('globalThis.harness');
+      await openApp(page);
       return await runTask(page);
     } finally {
       await context.close();

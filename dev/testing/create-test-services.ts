@@ -16,6 +16,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
   return {
     createId: () => randomUUID(),
     billing: createFakeBilling(),
+    legalLinks: [],
     keyValueStore: createMemoryKeyValueStore(),
     cacheStore: createMemoryCacheStore(),
     photoLibrary,

@@ -19,7 +19,7 @@ interface ScreenProps {
   readonly children?: ReactNode;
   /** Scrollable content gets padding and a gap of 16. Other content gets neither. */
   readonly isScrollable?: boolean;
-  readonly width?: 'column' | 'wide' | 'full';
+  readonly width?: keyof typeof MAX_CONTENT_WIDTH | 'full';
   /** False lets the content extend under the home indicator. */
   readonly hasBottomInset?: boolean;
   readonly contentStyle?: StyleProp<ViewStyle>;

@@ -1,19 +1,17 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/stores/stores-context';
+
+import { useForegroundChange } from './use-foreground-change';
 
 /** Refreshes the entitlement on return to the foreground and when the cached one expires. */
 export function useEntitlementRefresh(): void {
   const { validUntilMs, refreshEntitlement } = useStore(useStores().entitlement);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') void refreshEntitlement();
-    });
-    return () => subscription.remove();
-  }, [refreshEntitlement]);
+  useForegroundChange((isForeground) => {
+    if (isForeground) void refreshEntitlement();
+  });
 
   useEffect(() => {
     if (validUntilMs === null) return;

@@ -10,6 +10,7 @@ import type { Services } from '@/services/services';
 
 import { keepScreenAwake } from './keep-screen-awake';
 import { readBundledAsset } from './native/bundled-assets';
+import { createLegalLinks } from './legal-links';
 import { createCacheStore } from './native/cache-store';
 import { createMicrophone } from './native/microphone';
 import { createNativeModelRuntime } from './native/model-runtime';
@@ -32,6 +33,7 @@ export function createServices({
   return {
     createId: randomUUID,
     billing: null,
+    legalLinks: createLegalLinks(),
     // A phone runs one instance of the app, so no other writer exists.
     keyValueStore: { ...AsyncStorage, subscribeToExternalChanges: () => () => undefined },
     cacheStore,

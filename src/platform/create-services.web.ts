@@ -4,6 +4,7 @@ import { createPlaceFinder } from '@/core/places/place-finder';
 import type { Services } from '@/services/services';
 
 import { keepScreenAwake } from './keep-screen-awake';
+import { createLegalLinks } from './legal-links';
 import { createCacheStore } from './web/cache-store';
 import { createVideoFileStore } from './web/export/video-file-store';
 import { createVideoWriter } from './web/export/video-writer';
@@ -20,6 +21,7 @@ export function createServices(): Services {
   return {
     createId: randomUUID,
     billing: null,
+    legalLinks: createLegalLinks(),
     keyValueStore: createKeyValueStore(),
     cacheStore,
     photoLibrary: createPhotoLibrary(cacheStore),

@@ -21,11 +21,17 @@ export interface SceneViewProps {
   readonly size: Size;
 }
 
+export interface LegalLink {
+  readonly label: string;
+  readonly url: string;
+}
+
 /** Everything that differs between platforms. An entry point passes it to `registerApp`. */
 export interface Services {
   readonly createId: () => string;
   /** Null until a vendor is chosen: the tier is then free. */
   readonly billing: Billing | null;
+  readonly legalLinks: readonly LegalLink[];
   readonly keyValueStore: KeyValueStore;
   readonly cacheStore: CacheStore;
   readonly photoLibrary: PhotoLibrary;

@@ -7,9 +7,12 @@ import { useStore } from 'zustand';
 
 import { ToastHost } from '@/components/toast-host';
 import { useEntitlementRefresh } from '@/hooks/use-entitlement-refresh';
+import { useForegroundChange } from '@/hooks/use-foreground-change';
 import { useRecognitionLifecycle } from '@/hooks/use-recognition-lifecycle';
 import { useTheme } from '@/hooks/use-theme';
 import { useStores } from '@/stores/stores-context';
+
+import { InsecureOriginScreen } from './insecure-origin-screen';
 
 // These slide up but stay in the stack: iOS cannot present a native modal while a dialog closes.
 const MODAL_ROUTE_PATTERN = /(^|\/)(picker|paywall|review|listen|find|export)$/;
@@ -26,10 +29,16 @@ export function RootLayout(): ReactElement {
 
   useEntitlementRefresh();
   useRecognitionLifecycle();
+  useForegroundChange((isForeground) => {
+    // The system can end a background app or discard a hidden tab without notice.
+    if (!isForeground) void stores.projects.getState().flushSaves();
+  });
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
+  // Undefined on phones.
+  if (globalThis.isSecureContext === false) return <InsecureOriginScreen />;
   return (
     <GestureHandlerRootView>
       <ThemeProvider

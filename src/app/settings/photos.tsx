@@ -1,0 +1,1 @@
+export { AddedPhotosScreen as default } from '@/features/settings/added-photos-screen';

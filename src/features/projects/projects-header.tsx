@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { HeaderAction } from '@/components/header-action';
+import { ThemedText } from '@/components/themed-text';
+import { SPACING } from '@/constants/theme';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useTier } from '@/hooks/use-tier';
+
+const LARGE_TITLE_MIN_WIDTH = 360;
+
+export function ProjectsHeader(): ReactElement {
+  const { push } = useNavigate();
+  const tier = useTier();
+  const { width } = useWindowDimensions();
+  return (
+    <View style={styles.header}>
+      <ThemedText
+        role="heading"
+        variant={width >= LARGE_TITLE_MIN_WIDTH ? 'largeTitle' : 'title1'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.title}>
+        Beatlock
+      </ThemedText>
+      <HeaderAction
+        icon="sparkles"
+        label="Pro"
+        color={tier === 'free' ? 'text' : 'accentText'}
+        onPress={() => push('/paywall')}
+      />
+      <HeaderAction icon="chat" label="Chats" onPress={() => push('/chats')} />
+      <HeaderAction icon="settings" label="Settings" onPress={() => push('/settings')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md - SPACING.xs,
+  },
+  title: { flex: 1, letterSpacing: -0.5 },
+});

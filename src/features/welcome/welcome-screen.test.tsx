@@ -1,0 +1,12 @@
+import { createTestApp } from '../../../dev/testing/create-test-app';
+import { pressControl } from '../../../dev/testing/press-control';
+import { renderScreen } from '../../../dev/testing/render-screen';
+import { WelcomeScreen } from './welcome-screen';
+
+test('Start opens Projects and is remembered at the next launch', async () => {
+  const { services, getUrl } = await renderScreen(WelcomeScreen, { route: 'welcome' });
+  await pressControl('Start');
+  expect(getUrl()).toBe('/');
+  const { stores } = await createTestApp({ keyValueStore: services.keyValueStore });
+  expect(stores.settings.getState().hasSeenWelcome).toBe(true);
+});
