@@ -8,6 +8,7 @@ import * as z from 'zod';
 import { createSubjectRecognizer } from '@/core/recognition/create-subject-recognizer';
 
 import { createNodeContext } from './create-node-context';
+import { evaluatePhotoCase } from './evaluate-photo';
 import { evaluateTempoCase } from './evaluate-tempo';
 import { importFiles } from './import-files';
 import { recognizeCases } from './recognize-cases';
@@ -23,6 +24,7 @@ const caseSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('text'), files, subjectText: z.string().min(1) }),
   z.object({ type: z.literal('tempo'), files }),
+  z.object({ type: z.literal('photo'), files }),
 ]);
 
 type EvaluationCase = z.infer<typeof caseSchema>;
@@ -52,7 +54,9 @@ async function recognizeInPage(
 
 async function evaluateCases(cases: readonly EvaluationCase[]): Promise<unknown[]> {
   const results = new Map<EvaluationCase, unknown>();
-  const subjectCases = cases.filter((evaluationCase) => evaluationCase.type !== 'tempo');
+  const subjectCases = cases.filter(
+    (evaluationCase) => evaluationCase.type !== 'tempo' && evaluationCase.type !== 'photo',
+  );
   if (subjectCases.length > 0) {
     const subjectResults =
       process.env.RASTERIZER === 'skia'
@@ -60,11 +64,12 @@ async function evaluateCases(cases: readonly EvaluationCase[]): Promise<unknown[
         : await runInBrowser((page) => recognizeInPage(page, subjectCases));
     subjectCases.forEach((subjectCase, index) => results.set(subjectCase, subjectResults[index]));
   }
-  const tempoCases = cases.filter(({ type }) => type === 'tempo');
-  if (tempoCases.length > 0) {
+  const fileCases = cases.filter(({ type }) => type === 'tempo' || type === 'photo');
+  if (fileCases.length > 0) {
     await runInBrowser(async (page) => {
-      for (const tempoCase of tempoCases) {
-        results.set(tempoCase, await evaluateTempoCase(page, tempoCase));
+      for (const fileCase of fileCases) {
+        const evaluateCase = fileCase.type === 'tempo' ? evaluateTempoCase : evaluatePhotoCase;
+        results.set(fileCase, await evaluateCase(page, fileCase));
       }
     });
   }
