@@ -3,29 +3,25 @@ import { resetToAutomatic, saveManualAnchors } from '@/core/project/alignment-ed
 import type { ProjectSettings } from '@/core/project/create-project';
 import type { Services } from '@/services/services';
 import type { Stores } from '@/stores/create-stores';
+import { readPhotoInputs } from '@/stores/photo-metadata';
 
-import { waitForRecognition } from './wait-for-recognition';
+const METADATA_TIMEOUT_MS = 60_000;
 
 export interface AlignedAsset {
   readonly assetId: string;
   /** A photo with anchors is `manual`, and the others go through recognition. */
-  readonly anchors?: Anchors;
+  readonly anchors?: Anchors | null;
 }
 
-/** Creates and saves a project of library photos. Returns its id once no photo is pending. */
+/** Returns the id of a saved project of library photos, with no undo step. */
 export async function createAlignedProject(
   { services, stores }: { services: Services; stores: Stores },
   assets: readonly AlignedAsset[],
   { subjectType = 'person', ...settings }: ProjectSettings = {},
 ): Promise<string> {
   const { createProject, applyBackgroundEdit, flushSaves } = stores.projects.getState();
-  const inputs = await Promise.all(
-    assets.map(async ({ assetId }) => ({
-      ...(await services.photoLibrary.getMetadata(assetId)),
-      assetId,
-      placeName: null,
-    })),
-  );
+  const libraryAssets = assets.map(({ assetId }) => ({ id: assetId, captureTimeMs: null }));
+  const inputs = await readPhotoInputs(services, libraryAssets, METADATA_TIMEOUT_MS);
   // `custom` has no recognizer, so no photo is decoded before it has its anchors.
   const project = await createProject({ ...settings, subjectType: 'custom' }, inputs);
   if (project === 'photoLimit')
@@ -40,7 +36,6 @@ export async function createAlignedProject(
       resetToAutomatic({ ...current, subjectType }, photoIds),
     ),
   );
-  await waitForRecognition(stores, project.id);
   await flushSaves();
   return project.id;
 }

@@ -22,8 +22,10 @@ export async function createProjectFromFiles(
     photos.map(({ file }) => file),
   );
   const assets = assetIds.map((assetId, index) => ({ assetId, anchors: photos[index]?.anchors }));
-  return page.evaluate((input) => harness.createAlignedProject(input.assets, input.settings), {
-    assets,
-    settings,
-  });
+  const projectId = await page.evaluate(
+    (input) => harness.createAlignedProject(input.assets, input.settings),
+    { assets, settings },
+  );
+  await page.evaluate((id) => harness.waitForRecognition(id), projectId);
+  return projectId;
 }

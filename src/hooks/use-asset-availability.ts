@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { readAvailability } from '@/core/photo/availability';
 import type { ProjectPhoto } from '@/core/project/schema';
 import type { AssetAvailability } from '@/services/photo-library';
 import { useServices } from '@/services/services-context';
@@ -20,14 +21,9 @@ export function useAssetAvailability(photos: readonly ProjectPhoto[]): Availabil
     let latestRequestId = 0;
     async function refreshAvailability(): Promise<void> {
       const requestId = (latestRequestId += 1);
-      const values = await photoLibrary.getAvailability(assetIds);
+      const next = await readAvailability(photoLibrary, assetIds);
       if (requestId !== latestRequestId) return;
-      const entries = assetIds
-        .map((assetId, index) => [assetId, values[index] ?? 'missing'] as const)
-        .filter(([, value]) => value !== 'available');
-      setAvailability((previous) =>
-        previous.size + entries.length === 0 ? previous : new Map(entries),
-      );
+      setAvailability((previous) => (previous.size + next.size === 0 ? previous : next));
     }
     void refreshAvailability();
     const unsubscribe = photoLibrary.subscribeToChanges(refreshAvailability);

@@ -1,7 +1,11 @@
 import pLimit from 'p-limit';
 
 import { AppError, getErrorCode, rejectOnAbort, throwIfAborted } from '../errors';
-import type { AssetAvailability } from '../photo/availability';
+import {
+  type AssetAvailability,
+  type AvailabilitySource,
+  readAvailability,
+} from '../photo/availability';
 import type { ImageContext } from '../preview/proxy';
 import { getIncludedPhotos } from '../project/photos';
 import { prepareComposition } from '../scene/prepare-composition';
@@ -20,8 +24,7 @@ const DOWNLOAD_COST = 3;
 export interface ExportContext extends ImageContext {
   readonly videoWriter: VideoWriter;
   readonly videoFileStore: VideoFileStore;
-  readonly photoLibrary: {
-    getAvailability(assetIds: readonly string[]): Promise<AssetAvailability[]>;
+  readonly photoLibrary: AvailabilitySource & {
     downloadAsset(assetId: string): Promise<void>;
   };
 }
@@ -118,8 +121,10 @@ async function renderVideo(
 ): Promise<number> {
   throwIfAborted(signal);
   const assetIds = getIncludedPhotos(request.project).map(({ assetId }) => assetId);
-  const values = await rejectOnAbort(context.photoLibrary.getAvailability(assetIds), signal);
-  const availability = new Map(assetIds.map((id, index) => [id, values[index] ?? 'missing']));
+  const availability = await rejectOnAbort(
+    readAvailability(context.photoLibrary, assetIds),
+    signal,
+  );
   for (const assetId of excludedAssetIds) availability.set(assetId, 'missing');
   const selectAssetIds = (value: AssetAvailability): string[] =>
     assetIds.filter((assetId) => availability.get(assetId) === value);

@@ -1,5 +1,4 @@
 import { createBlurImage } from '../scene/blur';
-import { getImageSources } from '../scene/build-scene';
 import type { ImageLookup, RasterImage, Rasterizer } from '../scene/rasterizer';
 import type { Scene } from '../scene/types';
 
@@ -59,11 +58,10 @@ export function createSceneImageLoader(rasterizer: Rasterizer): SceneImageLoader
         const photo = await rasterizer.decodePhoto(assetId, decodeSize);
         loadedPhotos.set(assetId, { decodeSize, photo });
       }
-      for (const { assetId, variant } of getImageSources(scene)) {
-        const images = loadedPhotos.get(assetId);
-        if (images && variant === 'blur') {
-          images.blur ??= await createBlurImage(rasterizer, images.photo);
-        }
+      for (const layer of scene.layers) {
+        if (layer.type !== 'image' || layer.source.variant !== 'blur') continue;
+        const images = loadedPhotos.get(layer.source.assetId);
+        if (images) images.blur ??= await createBlurImage(rasterizer, images.photo);
       }
       return ({ assetId, variant }) => loadedPhotos.get(assetId)?.[variant];
     },

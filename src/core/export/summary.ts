@@ -5,7 +5,6 @@ import type { Project } from '../project/schema';
 import { getOutputSize } from '../scene/output-size';
 import { canShowEveryPhoto } from '../timeline/timeline';
 import { getDurationMs, MAX_DURATION_MS } from '../timeline/timing';
-import type { ExportJob } from './job';
 import type { EncoderSettings, ExportSettings } from './types';
 
 /** The project holds the requested signature. */
@@ -76,14 +75,4 @@ export function summarizeExport(
     excludedCounts: { failed, skipped, ...absentCounts },
     refusal: getRefusal(tier, photos.length, durationMs),
   };
-}
-
-/** Returns true when exporting `project` again would give the same pictures as `job`. */
-export function isExportCurrent(job: ExportJob, project: Project, summary: ExportSummary): boolean {
-  return (
-    job.projectId === project.id &&
-    job.projectUpdatedAt === project.updatedAt &&
-    job.photoCount === summary.photos.length + summary.pendingCount &&
-    job.signatureKind === summary.settings.signatureKind
-  );
 }
