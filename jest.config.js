@@ -15,8 +15,18 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
-      testMatch: ['**/*.test.ts'],
+      testMatch: ['**/*.test.ts', '!**/*.emulator.test.ts'],
       transformIgnorePatterns: createIgnorePatterns([...ES_MODULE_PACKAGES, 'expo']),
+    },
+    {
+      ...sharedConfig,
+      displayName: 'emulator',
+      roots: [...sharedConfig.roots, '<rootDir>/functions/test'],
+      testMatch: ['**/*.emulator.test.ts'],
+      globalSetup: '<rootDir>/dev/chat/testing/global-setup.ts',
+      globalTeardown: '<rootDir>/dev/chat/testing/global-teardown.ts',
+      setupFilesAfterEnv: ['<rootDir>/dev/chat/testing/suite-setup.ts'],
+      transformIgnorePatterns: createIgnorePatterns(ES_MODULE_PACKAGES),
     },
     ...['ios', 'android'].map((platform) => ({
       ...sharedConfig,

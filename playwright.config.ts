@@ -11,6 +11,11 @@ export default defineConfig({
   workers: 2,
   timeout: 180_000,
   expect: { timeout: 45_000 },
+  projects: [
+    // Listed first, so that its long tests start early. One worker starts at most one backend.
+    { name: 'emulator', testMatch: '*.emulator.spec.ts', workers: 1 },
+    { name: 'app', testIgnore: '*.emulator.spec.ts' },
+  ],
   use: {
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
     viewport: { width: 390, height: 844 },

@@ -1,9 +1,58 @@
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
 
+import getPort from 'get-port';
+
+import { type ChatBackend, startChatBackend } from './chat/server/start-chat-backend';
 import { EXPO_ENVIRONMENT, ROOT_DIRECTORY } from './harness/environment';
 
-spawn('npx', ['expo', 'start', 'dev', '--localhost', '--port', '8081'], {
-  cwd: ROOT_DIRECTORY,
-  env: EXPO_ENVIRONMENT,
-  stdio: 'inherit',
+async function readPort(): Promise<number> {
+  const { values } = parseArgs({ options: { port: { type: 'string', default: '8081' } } });
+  const port = Number(values.port);
+  if (!Number.isInteger(port) || port < 1 || port > 65_535) {
+    throw new RangeError(`--port must be an integer in [1, 65535], got ${values.port}`);
+  }
+  if ((await getPort({ port, host: '127.0.0.1' })) !== port) {
+    throw new Error(`Port ${port} is in use. Free it, or run: npm run dev -- --port ${port + 1}`);
+  }
+  return port;
+}
+
+function reportChatStatus(backend: ChatBackend): void {
+  backend.ready.then(
+    () => console.log('Chats is ready. The test logins are in the dev panel and in dev/README.md.'),
+    (error: Error) => console.warn(`${error.message}\nEverything but Chats works.`),
+  );
+}
+
+async function runDevServer(): Promise<void> {
+  const port = await readPort();
+  const backend = await startChatBackend({
+    dataDirectory: join(ROOT_DIRECTORY, '.cache/chat'),
+    onMessage: ({ recipient, subject }) => console.log(`Mail to ${recipient}: ${subject}`),
+  });
+  reportChatStatus(backend);
+
+  const expo = spawn(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'start', 'dev', '--localhost', '--port', String(port)],
+    {
+      cwd: ROOT_DIRECTORY,
+      env: { ...EXPO_ENVIRONMENT, CHAT_BACKEND_URL: backend.url },
+      stdio: ['ignore', 'inherit', 'inherit'],
+    },
+  );
+  console.log(`\nBeatlock: http://localhost:${port} (Ctrl+C stops everything)\n`);
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
+
+  const [exitCode] = await once(expo, 'exit');
+  await backend.stop();
+  process.exitCode = exitCode ?? 0;
+}
+
+runDevServer().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
 });

@@ -1,5 +1,8 @@
+import type { ChatErrorCode } from './chat/error-codes';
+
 /** Failures that screens explain to the user. `utils/describe-error` holds the wording. */
 export type ErrorCode =
+  | ChatErrorCode
   | 'aborted'
   | 'photoMissing'
   | 'photoUnavailable'

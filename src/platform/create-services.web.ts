@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { createPlaceFinder } from '@/core/places/place-finder';
 import type { Services } from '@/services/services';
 
+import { createChatServices } from './create-chat-services';
 import { keepScreenAwake } from './keep-screen-awake';
 import { createLegalLinks } from './legal-links';
 import { createCacheStore } from './web/cache-store';
@@ -22,6 +23,7 @@ export function createServices(): Services {
     createId: randomUUID,
     billing: null,
     legalLinks: createLegalLinks(),
+    ...createChatServices(),
     keyValueStore: createKeyValueStore(),
     cacheStore,
     photoLibrary: createPhotoLibrary(cacheStore),

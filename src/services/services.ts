@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { CacheStore } from '@/core/cache-store';
+import type { SharedVideoStore } from '@/core/chat/shared-video-store';
 import type { VideoFileStore, VideoWriter } from '@/core/export/types';
 import type { Size } from '@/core/geometry/types';
 import type { PlaceFinder } from '@/core/places/place-finder';
@@ -10,7 +11,9 @@ import type { Scene } from '@/core/scene/types';
 import type { Microphone } from '@/core/tempo/types';
 
 import type { Billing } from './billing';
+import type { ChatClient } from './chat-service';
 import type { KeyValueStore } from './key-value-store';
+import type { Unsubscribe } from './observer';
 import type { PhotoLibrary } from './photo-library';
 
 export interface SceneViewProps {
@@ -32,6 +35,12 @@ export interface Services {
   /** Null until a vendor is chosen: the tier is then free. */
   readonly billing: Billing | null;
   readonly legalLinks: readonly LegalLink[];
+  /** Null in a build without a Firebase project. */
+  readonly chatClient: ChatClient | null;
+  /** Null until a vendor is chosen: videos can then be neither sent nor played. */
+  readonly sharedVideoStore: SharedVideoStore | null;
+  /** Reports the current state, then each change. */
+  readonly watchConnectivity: (listener: (isOnline: boolean) => void) => Unsubscribe;
   readonly keyValueStore: KeyValueStore;
   readonly cacheStore: CacheStore;
   readonly photoLibrary: PhotoLibrary;

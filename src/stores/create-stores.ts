@@ -1,5 +1,7 @@
 import type { Services } from '@/services/services';
 
+import { createSendStore, type SendStore } from './chat/send-store';
+import { type ChatSessionStore, createChatSessionStore } from './chat/session-store';
 import { createEntitlementStore, type EntitlementStore } from './entitlement-store';
 import { createExportStore, type ExportStore } from './export-store';
 import { completePendingMetadata } from './photo-metadata';
@@ -10,6 +12,8 @@ import { createSettingsStore, type SettingsStore } from './settings-store';
 import { createToastStore, type ToastStore } from './toast-store';
 
 export interface Stores {
+  readonly chatSends: SendStore;
+  readonly chatSession: ChatSessionStore;
   readonly entitlement: EntitlementStore;
   readonly exports: ExportStore;
   readonly projects: ProjectStore;
@@ -24,7 +28,10 @@ export function createStores(services: Services): Stores {
   const getTier = () => entitlement.getState().tier;
   const projects = createProjectStore(services, getTier);
   completePendingMetadata(services, projects);
+  const chatSession = createChatSessionStore(services);
   return {
+    chatSends: createSendStore(services, chatSession),
+    chatSession,
     entitlement,
     exports: createExportStore(services, projects, getTier),
     projects,

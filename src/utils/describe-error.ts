@@ -1,6 +1,9 @@
 import { type ErrorCode, getErrorCode } from '@/core/errors';
 
+import { CHAT_ERROR_MESSAGES } from './chat-error-messages';
+
 export const ERROR_MESSAGES: Record<ErrorCode, string> = {
+  ...CHAT_ERROR_MESSAGES,
   aborted: 'Cancelled.',
   photoMissing: 'A photo is no longer in your library.',
   photoUnavailable: 'A photo couldn’t be loaded. Check your connection and photo access.',

@@ -1,0 +1,3 @@
+export default function stopBackend(): Promise<void> {
+  return globalThis.stopTestBackend();
+}

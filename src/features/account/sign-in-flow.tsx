@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import type { AuthUser } from '@/services/auth-service';
+import { describeError } from '@/utils/describe-error';
+
+import { AccountForm } from './account-form';
+import { EMPTY_VALUES } from './form-fields';
+import { useSignInSteps } from './use-sign-in-steps';
+
+export function SignInFlow({ user }: { readonly user: AuthUser | null }): ReactElement {
+  const form = useForm({ defaultValues: EMPTY_VALUES, reValidateMode: 'onSubmit' });
+  const { stepName, step, codeError } = useSignInSteps(form, user);
+  return (
+    <AccountForm key={stepName} form={form} {...step}>
+      {codeError !== null && step.fieldNames.includes('code') && (
+        <Banner tone="error" message={`No code was sent. ${describeError(codeError)}`} />
+      )}
+      {step.alternatives.map((button) => (
+        <Button key={button.label} variant="plain" isCompact={!button.variant} {...button} />
+      ))}
+    </AccountForm>
+  );
+}

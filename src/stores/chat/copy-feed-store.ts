@@ -1,0 +1,70 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { appendOlderPage, mergeLatestPage } from '@/core/chat/copy-pages';
+import type { CopyPage } from '@/core/chat/records';
+import type { ChatService } from '@/services/chat-service';
+import type { Unsubscribe } from '@/services/observer';
+
+export interface CopyFeedState {
+  /** Every loaded copy, newest first. Null until the server has answered. */
+  readonly page: CopyPage | null;
+  readonly isLoadingOlder: boolean;
+  readonly failure: { readonly error: unknown; retry(): unknown } | null;
+  watchCopies(): Unsubscribe;
+  /** Does nothing after a failure, until the user retries it. */
+  loadOlderCopies(): Promise<void>;
+  /** The listener covers the newest page only, so it misses the deletion of an older copy. */
+  removeCopy(copyId: string): void;
+}
+
+/** The copies of one open chat. */
+export function createCopyFeedStore(
+  chatService: ChatService,
+  chatId: string,
+): StoreApi<CopyFeedState> {
+  let unsubscribe: Unsubscribe | undefined;
+
+  return createStore<CopyFeedState>((set, get) => {
+    function reportFailure(error: unknown, runAgain: () => unknown): void {
+      const retry = (): unknown => {
+        set({ failure: null });
+        return runAgain();
+      };
+      set({ failure: { error, retry } });
+    }
+
+    return {
+      page: null,
+      isLoadingOlder: false,
+      failure: null,
+
+      watchCopies() {
+        unsubscribe = chatService.watchLatestCopies(chatId, {
+          next({ value, isFromCache }) {
+            if (!isFromCache) set({ page: mergeLatestPage(get().page, value) });
+          },
+          error: (error) => reportFailure(error, get().watchCopies),
+        });
+        return () => unsubscribe?.();
+      },
+
+      async loadOlderCopies() {
+        const cursor = get().page?.nextCursor;
+        if (!cursor || get().isLoadingOlder || get().failure) return;
+        set({ isLoadingOlder: true });
+        try {
+          const olderPage = await chatService.callFunction('listCopies', { chatId, cursor });
+          set(({ page }) => ({ page: page && appendOlderPage(page, cursor, olderPage) }));
+        } catch (error) {
+          reportFailure(error, get().loadOlderCopies);
+        }
+        set({ isLoadingOlder: false });
+      },
+
+      removeCopy: (copyId) =>
+        set(({ page }) => ({
+          page: page && { ...page, copies: page.copies.filter(({ id }) => id !== copyId) },
+        })),
+    };
+  });
+}
