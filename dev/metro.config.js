@@ -11,7 +11,7 @@ config.watchFolders = [path.dirname(__dirname)];
 
 // start.ts sets the variable.
 if (process.env.CHAT_BACKEND_URL) {
-  const proxy = createChatProxy(process.env.CHAT_BACKEND_URL);
+  const proxy = createChatProxy(process.env.CHAT_BACKEND_URL, ['/sample-photos/']);
   config.server.enhanceMiddleware = (middleware) => (request, response, next) =>
     proxy(request, response, () => middleware(request, response, next));
 }

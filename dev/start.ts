@@ -7,12 +7,12 @@ import getPort from 'get-port';
 
 import { type ChatBackend, startChatBackend } from './chat/server/start-chat-backend';
 import { EXPO_ENVIRONMENT, ROOT_DIRECTORY } from './harness/environment';
+import { createSampleDirectoryMiddleware } from './samples/directory-middleware';
 
-async function readPort(): Promise<number> {
-  const { values } = parseArgs({ options: { port: { type: 'string', default: '8081' } } });
-  const port = Number(values.port);
+async function parsePort(text: string): Promise<number> {
+  const port = Number(text);
   if (!Number.isInteger(port) || port < 1 || port > 65_535) {
-    throw new RangeError(`--port must be an integer in [1, 65535], got ${values.port}`);
+    throw new RangeError(`--port must be an integer in [1, 65535], got ${text}`);
   }
   if ((await getPort({ port, host: '127.0.0.1' })) !== port) {
     throw new Error(`Port ${port} is in use. Free it, or run: npm run dev -- --port ${port + 1}`);
@@ -28,16 +28,27 @@ function reportChatStatus(backend: ChatBackend): void {
 }
 
 async function runDevServer(): Promise<void> {
-  const port = await readPort();
+  const { values } = parseArgs({
+    options: { port: { type: 'string', default: '8081' }, lan: { type: 'boolean' } },
+  });
+  const port = await parsePort(values.port);
   const backend = await startChatBackend({
     dataDirectory: join(ROOT_DIRECTORY, '.cache/chat'),
+    middleware: createSampleDirectoryMiddleware(process.env.SAMPLE_PHOTOS_DIRECTORY),
     onMessage: ({ recipient, subject }) => console.log(`Mail to ${recipient}: ${subject}`),
   });
   reportChatStatus(backend);
 
   const expo = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', 'dev', '--localhost', '--port', String(port)],
+    [
+      require.resolve('expo/bin/cli'),
+      'start',
+      'dev',
+      values.lan ? '--lan' : '--localhost',
+      '--port',
+      String(port),
+    ],
     {
       cwd: ROOT_DIRECTORY,
       env: { ...EXPO_ENVIRONMENT, CHAT_BACKEND_URL: backend.url },

@@ -9,14 +9,15 @@ const BACKEND_PATHS = {
 };
 
 /**
- * Forwards those paths from the app's port to `backendUrl`.
+ * Forwards those paths and `extraPaths` from the app's port to `backendUrl`.
  * This file is JavaScript because metro.config.js requires it.
  * @param {string} backendUrl
+ * @param {string[]} extraPaths
  */
-function createChatProxy(backendUrl) {
+function createChatProxy(backendUrl, extraPaths = []) {
   return createProxyMiddleware({
     target: backendUrl,
-    pathFilter: Object.values(BACKEND_PATHS).flat(),
+    pathFilter: [...Object.values(BACKEND_PATHS).flat(), ...extraPaths],
   });
 }
 

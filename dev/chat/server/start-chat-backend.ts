@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import express from 'express';
+import express, { type RequestHandler } from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 
 import {
@@ -24,6 +24,8 @@ import { createVideoRouter } from './video-routes';
 interface ChatBackendOptions {
   /** Keeps accounts, chats and videos between runs. Without it, every run starts from the seed. */
   readonly dataDirectory?: string;
+  /** Serves other paths of the dev server, whatever the state of the emulators. */
+  readonly middleware?: RequestHandler;
   onMessage?(message: MailMessage): void;
 }
 
@@ -39,6 +41,7 @@ export interface ChatBackend {
 /** Starts the emulators, the SMTP sink and the video directory, all on free loopback ports. */
 export async function startChatBackend({
   dataDirectory,
+  middleware = (_request, _response, next) => next(),
   onMessage,
 }: ChatBackendOptions = {}): Promise<ChatBackend> {
   const projectDirectory = mkdtempSync(join(tmpdir(), 'beatlock-'));
@@ -52,6 +55,7 @@ export async function startChatBackend({
     onMessage?.(message);
   });
   const app = express()
+    .use(middleware)
     .get(STATUS_PATH, (_request, response) =>
       response.json({ problem, messages } satisfies BackendStatus),
     )

@@ -40,7 +40,7 @@ export function AccountForm({
   onSubmit,
 }: AccountFormProps): ReactElement {
   const { error, runRequest, clearError } = useRequest(() => form.handleSubmit(onSubmit)());
-  const { isPending, handlePress: submitForm } = useAsyncPress(runRequest);
+  const { isBusy, handlePress: submitForm } = useAsyncPress(runRequest);
   const refusedName = fieldNames.find((name) =>
     FIELDS[name].errorCodes.includes(getErrorCode(error)),
   );
@@ -75,7 +75,7 @@ export function AccountForm({
       {error !== null && !refusedName && <Banner tone="error" message={describeError(error)} />}
       <Button
         label={isTransientError(error) ? 'Retry' : submitLabel}
-        isLoading={isPending}
+        isLoading={isBusy}
         onPress={submitForm}
         style={styles.submitButton}
       />
