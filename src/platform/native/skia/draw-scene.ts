@@ -32,6 +32,7 @@ export function createFont(skia: SkiaApi, typeface: SkTypeface, fontSize: number
   const font = skia.Font(typeface, fontSize);
   font.setHinting(NO_HINTING);
   font.setLinearMetrics(true);
+  font.setSubpixel(true);
   return font;
 }
 

@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { runExpo } from './run-expo';
+
+/** Returns paths from the repository root, such as `/src/register-app.tsx`. Assets are included. */
+function listBundledFiles(bundleDirectory: string): string[] {
+  return readdirSync(bundleDirectory)
+    .filter((name) => name.endsWith('.map'))
+    .flatMap((name) => JSON.parse(readFileSync(join(bundleDirectory, name), 'utf8')).sources);
+}
+
+function checkBundles(directory: string, platforms: string[], options: string[]): void {
+  const platformOptions = platforms.flatMap((platform) => ['--platform', platform]);
+  const outputOptions = ['--source-maps', '--output-dir', directory];
+  runExpo('cli', ['export', ...platformOptions, ...options, ...outputOptions]);
+  for (const platform of platforms) {
+    const paths = listBundledFiles(join(directory, '_expo/static/js', platform));
+    const selectPaths = (prefix: string) => paths.filter((path) => path.startsWith(prefix));
+    const [ownAdapters, otherAdapters] = platform === 'web' ? ['web', 'native'] : ['native', 'web'];
+    assert.notDeepEqual(selectPaths(`/src/platform/${ownAdapters}/`), []);
+    assert.deepEqual(selectPaths(`/src/platform/${otherAdapters}/`), []);
+    assert.deepEqual(selectPaths('/dev/'), []);
+  }
+}
+
+export function checkPhoneBundles(directory: string): void {
+  // Minification and bytecode take most of an export's time and change no import.
+  checkBundles(directory, ['ios', 'android'], ['--no-minify', '--no-bytecode']);
+}
+
+/** Uses the options of the other web builds, whose transform cache it shares. */
+export function checkWebBundle(directory: string): void {
+  checkBundles(directory, ['web'], []);
+}
