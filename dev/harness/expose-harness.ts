@@ -10,6 +10,7 @@ import { estimateFileTempo } from './estimate-file-tempo';
 import { createSampleProject, type SampleProjectOptions } from './create-sample-project';
 import { createAlignedProject } from './create-aligned-project';
 import { recognizeCases } from './recognize-cases';
+import { searchFromExample } from './search-from-example';
 import { waitForRecognition } from './wait-for-recognition';
 
 export interface HarnessContext {
@@ -31,6 +32,7 @@ function createHarness(context: HarnessContext) {
     estimateFileTempo,
     createAlignedProject: createAlignedProject.bind(null, context),
     recognizeCases,
+    searchFromExample: searchFromExample.bind(null, context.services.subjectRecognizer),
     waitForRecognition: (projectId: string) => waitForRecognition(context.stores, projectId),
   };
 }

@@ -21,7 +21,7 @@ export interface SubjectCase {
 export type SubjectResult = Pick<ProjectPhoto, 'alignStatus' | 'anchors'>;
 
 /** Without a tap, the queue takes the most prominent candidate of the first photo. */
-async function chooseSubject(
+export async function chooseSubject(
   recognizer: SubjectRecognizer,
   { type, assetIds: [assetId], subjectPoint }: SubjectCase,
 ): Promise<SubjectRef | null> {

@@ -45,10 +45,11 @@ export function createModelRuntime(options: ModelRuntimeOptions): ModelRuntime {
   return {
     async runModel(name, inputs) {
       const { runtime, session } = await getModel(name);
-      const feeds = Object.entries(inputs).map(
-        ([inputName, { data, dims }]) =>
-          [inputName, new runtime.Tensor(data as Uint8Array, dims)] as const,
-      );
+      const feeds = Object.entries(inputs).map(([inputName, { data, dims }]) => {
+        // onnxruntime-react-native reads from the start of the buffer, whatever the byteOffset.
+        const ownData = data.byteOffset === 0 ? data : data.slice();
+        return [inputName, new runtime.Tensor(ownData as Uint8Array, dims)] as const;
+      });
       // CPU tensors are plain typed arrays in both runtimes, so they need no disposal.
       const outputs = await session.run(Object.fromEntries(feeds));
       return outputs as Record<string, unknown> as Record<string, Tensor>;
