@@ -1,6 +1,7 @@
 """Augmented training samples. A sample depends only on the seed and its index."""
 
 import math
+from dataclasses import replace
 from typing import NamedTuple
 
 import numpy as np
@@ -19,6 +20,10 @@ SAMPLE_SIZE = 128
 HEAD_CROP_MARGIN = 1.5
 SPECIES_SHARES = {"cat": 0.41, "dog": 0.49, None: 0.10}
 HUMAN_LABEL_SAMPLING_WEIGHT = 3.5
+# Earlier samples are all positive crops or negative photos, from which localisation is learnt.
+FIRST_HARD_SAMPLE_INDEX = 132_000
+BACKGROUND_CROP_PROBABILITY = 0.2
+INVERTED_CROP_PROBABILITY = 0.07
 LUMA_WEIGHTS = np.array([0.299, 0.587, 0.114])
 
 
@@ -77,6 +82,23 @@ def sample_crop(photo: Photo, image: Image.Image, random: Generator) -> Crop:
     return Crop(center, side, angle, SAMPLE_SIZE, random.random() < 0.5, aspect_ratio)
 
 
+def sample_hard_crop(photo: Photo, image: Image.Image, random: Generator) -> Crop:
+    """Adds upside-down heads, and crops of fur and background at any position and angle.
+
+    Without the latter, the model reports a head in the centre of every refinement crop.
+    """
+    crop = sample_crop(photo, image, random)
+    if random.random() < BACKGROUND_CROP_PROBABILITY:
+        center = np.array(image.size) * random.uniform(0.05, 0.95, 2)
+        side = min(crop.side, max(image.size) * random.uniform(0.15, 0.6))
+        if photo.head_box is not None:
+            side = max(side, 0.6 * float(np.mean(photo.head_box[1] - photo.head_box[0])))
+        return replace(crop, center=center, side=side, angle=random.uniform(-math.pi, math.pi))
+    if random.random() < INVERTED_CROP_PROBABILITY:
+        return replace(crop, angle=crop.angle + math.pi)
+    return crop
+
+
 def sample_head_crop(photo: Photo, random: Generator) -> Crop:
     """Draws a levelled refinement crop with the small errors that a previous pass leaves."""
     if photo.eyes is None or photo.head_box is None:
@@ -98,9 +120,9 @@ def jitter_color(image: Image.Image, random: Generator, strength: float = 1.0) -
     return image.convert("RGB", tuple(matrix.ravel())).point(curve.round().astype(int).tolist() * 3)
 
 
-def create_sample(photo: Photo, random: Generator) -> Sample:
+def create_sample(photo: Photo, random: Generator, is_hard: bool) -> Sample:
     image = photo.decode_image()
-    crop = sample_crop(photo, image, random)
+    crop = (sample_hard_crop if is_hard else sample_crop)(photo, image, random)
     padding_color = PADDING_COLOR if random.random() < 0.6 else (0, 0, 0)
     pixels = np.array(jitter_color(crop.render_image(image, padding_color), random))
     box = np.array([[0, 0], image.size]) if photo.head_box is None else photo.head_box
@@ -134,4 +156,5 @@ class SampleDataset(Dataset[Sample]):
 
     def __getitem__(self, index: int) -> Sample:
         random = np.random.default_rng([self.seed, index])
-        return create_sample(self.photos[np.searchsorted(self.boundaries, random.random())], random)
+        photo = self.photos[np.searchsorted(self.boundaries, random.random())]
+        return create_sample(photo, random, is_hard=index >= FIRST_HARD_SAMPLE_INDEX)

@@ -29,7 +29,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--sources", type=Path, default=Path("sources.json"))
     parser.add_argument("--backbone", type=Path, default=Path("nsfwjs-4.3.0.tgz"))
     parser.add_argument("--checkpoint-directory", type=Path, default=Path("checkpoints"))
-    parser.add_argument("--step-count", type=int, default=40_000)
+    parser.add_argument("--step-count", type=int, default=18_500)
     parser.add_argument("--thread-count", type=int, default=2)
     parser.add_argument("--seed", type=int, default=0)
     return parser.parse_args()
