@@ -23,7 +23,7 @@ test('the theme, the dev panel and a purchase survive a reload', async ({ page }
   await page.getByRole('button', { name: /^@babel\/runtime/ }).click();
   await expect(page.getByRole('dialog')).toContainText('Permission is hereby granted');
   await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).dblclick({ delay: 100 });
   await expect(page.getByRole('button', { name: 'Plan, Pro' })).toBeVisible();
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(0, 0, 0)');
   await expectAccessible(page);

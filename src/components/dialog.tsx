@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,9 @@ import { FloatingPanel } from './floating-panel';
 import { IconButton } from './icon-button';
 import { ModalLayer } from './modal-layer';
 import { ThemedText } from './themed-text';
+
+const PADDING = 20;
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 interface DialogProps {
   readonly title: string;
@@ -35,6 +38,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [mountTimeMs] = useState(() => performance.now());
   const margins = { marginTop: insets.top + SPACING.md, marginBottom: insets.bottom + SPACING.md };
   return (
     <ModalLayer
@@ -44,7 +48,12 @@ export function Dialog({
       onClose={onClose}
       onBackdropPress={isDismissible ? onClose : undefined}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <FloatingPanel style={[styles.panel, margins]}>
+        <FloatingPanel
+          // The second tap of the double tap that opened the dialog must not confirm it.
+          onStartShouldSetResponderCapture={() =>
+            performance.now() - mountTimeMs < DOUBLE_TAP_INTERVAL_MS
+          }
+          style={[styles.panel, margins]}>
           <View style={styles.header}>
             <ThemedText role="heading" aria-level={2} variant="title3" style={styles.title}>
               {title}
@@ -77,8 +86,6 @@ export function Dialog({
     </ModalLayer>
   );
 }
-
-const PADDING = 20;
 
 const styles = StyleSheet.create({
   container: {

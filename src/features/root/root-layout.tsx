@@ -13,6 +13,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { useStores } from '@/stores/stores-context';
 
 import { InsecureOriginScreen } from './insecure-origin-screen';
+import { useDoubleClickGuard } from './use-double-click-guard';
 
 // These slide up but stay in the stack: iOS cannot present a native modal while a dialog closes.
 const MODAL_ROUTE_PATTERN = /(^|\/)(picker|paywall|review|listen|find|export)$/;
@@ -27,6 +28,7 @@ export function RootLayout(): ReactElement {
   const isReady = hasSettings && hasEntitlement;
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
+  useDoubleClickGuard();
   useEntitlementRefresh();
   useRecognitionLifecycle();
   useForegroundChange((isForeground) => {
