@@ -25,7 +25,7 @@ export function FloatingPanel({ style, ...viewProps }: ViewProps): ReactElement 
       {...viewProps}
       style={[
         styles.panel,
-        { backgroundColor: colors.elevated, borderColor: colors.control },
+        { backgroundColor: colors.elevated, borderColor: colors.border },
         style,
         animatedStyle,
       ]}

@@ -5,6 +5,7 @@ import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
+import { RowLabels } from './row-labels';
 import { ThemedText } from './themed-text';
 import { Touchable } from './touchable';
 
@@ -37,14 +38,7 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'dangerText' : 'accentText'} />}
-      <View style={styles.labels}>
-        <ThemedText color={isDestructive ? 'dangerText' : 'text'}>{label}</ThemedText>
-        {detail ? (
-          <ThemedText variant="footnote" color="textSecondary">
-            {detail}
-          </ThemedText>
-        ) : null}
-      </View>
+      <RowLabels label={label} detail={detail} color={isDestructive ? 'dangerText' : 'text'} />
       {value ? (
         <ThemedText variant="subheadline" color="textSecondary" align="right" style={styles.value}>
           {value}
@@ -76,6 +70,5 @@ const styles = StyleSheet.create({
   row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 12 },
   // Extends the pressed fill over the group's padding.
   fullBleed: { marginHorizontal: -SPACING.md, paddingHorizontal: SPACING.md, outlineOffset: -3 },
-  labels: { flex: 1, paddingVertical: 10 },
-  value: { maxWidth: '55%' },
+  value: { flexShrink: 0, maxWidth: '55%' },
 });

@@ -3,6 +3,7 @@ import { Platform, ScrollView, type StyleProp, View, type ViewStyle } from 'reac
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TARGET_SIZE } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 
 import { FloatingPanel } from './floating-panel';
 import { getMenuPosition, type MenuAnchor } from './menu-position';
@@ -21,6 +22,7 @@ interface MenuProps {
 }
 
 export function Menu({ items, label = 'Menu', style, renderTrigger }: MenuProps): ReactElement {
+  const { colors } = useTheme();
   const windowFrame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const [anchorView, setAnchorView] = useState<View | null>(null);
@@ -50,6 +52,7 @@ export function Menu({ items, label = 'Menu', style, renderTrigger }: MenuProps)
       {anchor && (
         <ModalLayer
           label={label}
+          backdropColor={colors.menuBackdrop}
           visible={!pendingItem}
           onClose={closeMenu}
           onBackdropPress={closeMenu}

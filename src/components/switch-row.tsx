@@ -4,8 +4,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { playHaptic } from '@/utils/haptics';
 
+import { RowLabels } from './row-labels';
 import { SwitchIndicator } from './switch-indicator';
-import { ThemedText } from './themed-text';
 import { Touchable } from './touchable';
 
 interface SwitchRowProps {
@@ -40,14 +40,7 @@ export function SwitchRow({
       disabled={disabled}
       onPress={toggleValue}
       style={[styles.row, style]}>
-      <View style={styles.labels}>
-        <ThemedText>{label}</ThemedText>
-        {detail ? (
-          <ThemedText variant="footnote" color="textSecondary">
-            {detail}
-          </ThemedText>
-        ) : null}
-      </View>
+      <RowLabels label={label} detail={detail} />
       <View aria-hidden style={styles.indicator}>
         <SwitchIndicator isOn={value} />
       </View>
@@ -60,10 +53,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.sm,
     borderRadius: RADIUS.sm,
   },
-  labels: { flexShrink: 1, paddingVertical: SPACING.xs },
   indicator: { pointerEvents: 'none' },
 });

@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
 
-import { RADIUS, SPACING } from '@/constants/theme';
+import { COLORS, RADIUS, SPACING } from '@/constants/theme';
+import { ColorSchemeContext } from '@/hooks/use-theme';
 import { useStores } from '@/stores/stores-context';
 
 import { Button } from './button';
@@ -41,16 +42,24 @@ export function ToastHost(): ReactElement {
   }
 
   const region = (
-    <View role="status" style={[styles.region, { top: insets.top + HEADER_HEIGHT }]}>
+    <View
+      role="status"
+      style={[
+        styles.region,
+        !toast?.action && styles.passThrough,
+        { top: insets.top + HEADER_HEIGHT },
+      ]}>
       {toast && (
-        <FloatingPanel key={toast.id} style={styles.toast}>
-          <ThemedText variant="subheadline" weight="medium" style={styles.message}>
-            {toast.message}
-          </ThemedText>
-          {toast.action && (
-            <Button label={toast.action.label} variant="plain" isCompact onPress={runAction} />
-          )}
-        </FloatingPanel>
+        <ColorSchemeContext value="dark">
+          <FloatingPanel key={toast.id} style={styles.toast}>
+            <ThemedText variant="subheadline" weight="medium" style={styles.message}>
+              {toast.message}
+            </ThemedText>
+            {toast.action && (
+              <Button label={toast.action.label} variant="plain" isCompact onPress={runAction} />
+            )}
+          </FloatingPanel>
+        </ColorSchemeContext>
       )}
     </View>
   );
@@ -75,6 +84,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS.button,
+    backgroundColor: COLORS.dark.control,
   },
+  passThrough: { pointerEvents: 'none' },
   message: { flexShrink: 1, maxWidth: 440, paddingHorizontal: SPACING.md, paddingVertical: 12 },
 });

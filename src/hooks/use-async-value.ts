@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 interface AsyncValue<Value> {
-  /** The last loaded value. It stays during a reload. */
-  readonly value: Value | undefined;
+  /** The last loaded value. It stays during a reload and after a failed one. */
+  readonly value?: Value;
   readonly hasFailed: boolean;
   reload(): void;
 }
@@ -12,21 +12,15 @@ export function useAsyncValue<Value>(
   loadValue: () => Promise<Value>,
   key?: unknown,
 ): AsyncValue<Value> {
-  const [value, setValue] = useState<Value>();
-  const [hasFailed, setHasFailed] = useState(false);
+  const [result, setResult] = useState<{ value?: Value; hasFailed: boolean }>({ hasFailed: false });
   const [reloadCount, setReloadCount] = useState(0);
   const startLoading = useEffectEvent(loadValue);
 
   useEffect(() => {
     let isCurrent = true;
-    function setResult(loadedValue: Value | undefined, isFailure: boolean): void {
-      if (!isCurrent) return;
-      setValue(() => loadedValue);
-      setHasFailed(isFailure);
-    }
     startLoading().then(
-      (loadedValue) => setResult(loadedValue, false),
-      () => setResult(undefined, true),
+      (value) => isCurrent && setResult({ value, hasFailed: false }),
+      () => isCurrent && setResult(({ value }) => ({ value, hasFailed: true })),
     );
     return () => {
       isCurrent = false;
@@ -34,9 +28,9 @@ export function useAsyncValue<Value>(
   }, [key, reloadCount]);
 
   function reload(): void {
-    setHasFailed(false);
+    setResult(({ value }) => ({ value, hasFailed: false }));
     setReloadCount((count) => count + 1);
   }
 
-  return { value, hasFailed, reload };
+  return { ...result, reload };
 }

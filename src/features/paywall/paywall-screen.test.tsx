@@ -21,7 +21,9 @@ test('names the limit, shows prices, saving and terms, and starts the trial', as
   const legalLinks = [{ label: 'Terms of Use', url: 'https://example.com/terms' }];
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const { getTier, getUrl } = await renderPaywall({ legalLinks }, '?reason=resolution');
-  expect(screen.getByText('Exporting in 4K needs Pro.')).toBeVisible();
+  expect(
+    screen.getByText('Exporting in 4K needs Pro. The trial doesn’t include it.'),
+  ).toBeVisible();
   expect(screen.getByText('Save 49%')).toBeVisible();
   expect(screen.getByText(/^7 days free, then \$29\.99 a year\. Renews/)).toBeVisible();
   await pressControl('Terms of Use');

@@ -1,22 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppLogo } from '@/components/app-logo';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { LoadingState } from '@/components/loading-state';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
-import { ThemedText } from '@/components/themed-text';
-import { SPACING } from '@/constants/theme';
 import { useAsyncValue } from '@/hooks/use-async-value';
 import { useServices } from '@/services/services-context';
 import { useStores } from '@/stores/stores-context';
 import { formatDate } from '@/utils/format';
 
-import { BenefitList } from './benefit-list';
+import { PaywallIntroduction } from './paywall-introduction';
 import { describeReason } from './paywall-text';
 import { PlanList } from './plan-list';
 import { PurchaseFooter } from './purchase-footer';
@@ -34,6 +31,7 @@ export function PaywallScreen(): ReactElement {
   const plans = tier === 'pro' ? [] : [...(products.value ?? [])];
   plans.sort((first, second) => second.price - first.price);
   const selectedPlan = plans.find(({ id }) => id === selectedId) ?? plans[0];
+  const hasTrial = tier === 'trial' || Boolean(selectedPlan?.trialDayCount);
   const endText = expiresAt ? ` until ${formatDate(expiresAt)}` : '';
 
   function renderPlans(): ReactElement {
@@ -74,34 +72,21 @@ export function PaywallScreen(): ReactElement {
         </ScreenHeader>
       }
       footer={<PurchaseFooter plan={selectedPlan} transaction={transaction} />}>
-      <View style={styles.introduction}>
-        <AppLogo size={60} />
-        <View style={styles.titles}>
-          <ThemedText role="heading" variant="title1">
-            Beatlock Pro
-          </ThemedText>
-          <ThemedText variant="subheadline" color="textSecondary">
-            {tier === 'pro' ? 'Everything is unlocked.' : describeReason(reason)}
-          </ThemedText>
-        </View>
-      </View>
+      <PaywallIntroduction
+        subtitle={tier === 'pro' ? 'Everything is unlocked.' : describeReason(reason, hasTrial)}
+      />
       {tier !== 'free' && (
         <Banner
           icon="checkCircle"
           message={`${tier === 'pro' ? 'Pro' : 'Your trial'} is active${endText}.`}
         />
       )}
-      <BenefitList />
       {tier !== 'pro' && renderPlans()}
-      {billing && (
-        <SubscriptionTerms hasTrial={tier === 'trial' || Boolean(selectedPlan?.trialDayCount)} />
-      )}
+      {billing && <SubscriptionTerms hasTrial={hasTrial} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 20, paddingBottom: 0 },
-  introduction: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  titles: { flex: 1, gap: SPACING.xxs },
+  content: { justifyContent: 'center', paddingTop: 0, paddingBottom: 0 },
 });

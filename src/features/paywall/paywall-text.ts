@@ -18,7 +18,7 @@ export const BENEFITS: readonly Benefit[] = [
   {
     icon: 'photos',
     title: `No ${FREE_PHOTO_LIMIT}-photo limit`,
-    detail: `As many as ${formatCount(MAX_PROJECT_PHOTO_COUNT, 'photo')} in a project`,
+    detail: `Up to ${formatCount(MAX_PROJECT_PHOTO_COUNT, 'photo')} in a project`,
   },
   { icon: 'expand', title: 'Export in 4K', detail: 'Four times the detail of 1080p' },
   {
@@ -38,9 +38,11 @@ const REASON_TEXTS: Record<PaywallReason, string> = {
 };
 
 /** `reason` comes from the URL, so it can be any value. */
-export function describeReason(reason: unknown): string {
+export function describeReason(reason: unknown, hasTrial: boolean): string {
   const entry = Object.entries(REASON_TEXTS).find(([key]) => key === reason);
-  return entry?.[1] ?? 'Longer stories, in sharper video.';
+  if (!entry) return 'Longer stories, in sharper video.';
+  const [key, text] = entry;
+  return hasTrial && key !== 'photoLimit' ? `${text} The trial doesn’t include it.` : text;
 }
 
 export function describePrice({ trialDayCount, priceText, period }: Product): string {

@@ -19,8 +19,8 @@ export function SubscriptionTerms({ hasTrial }: { readonly hasTrial: boolean }):
         </ThemedText>
       )}
       <ThemedText variant="footnote" color="textSecondary" align="center">
-        To avoid the next charge, cancel in your store account at least 24 hours before the period
-        ends. Your projects are always kept.
+        Cancel in your store account at least 24 hours before a renewal. Your projects are always
+        kept.
       </ThemedText>
       <View style={styles.links}>
         {legalLinks.map(({ label, url }) => (

@@ -11,11 +11,14 @@ import { Touchable } from '@/components/touchable';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { formatCount } from '@/core/format-count';
 import type { ProjectSummary } from '@/core/project/summary';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useTheme } from '@/hooks/use-theme';
 import { formatDuration, formatRelativeDate } from '@/utils/format';
 import { playHaptic } from '@/utils/haptics';
 
 import type { ProjectEntry } from './use-project-entries';
+
+const DELETE_ACTION_WIDTH = 72;
 
 interface ProjectCardProps {
   readonly entry: ProjectEntry;
@@ -29,7 +32,8 @@ function describeSummary({ photoCount, durationMs, updatedAt }: ProjectSummary):
   return [
     formatCount(photoCount, 'photo'),
     formatDuration(durationMs),
-    formatRelativeDate(updatedAt),
+    // A narrow card wraps before the date and not inside it.
+    formatRelativeDate(updatedAt).replaceAll(' ', '\u00A0'),
   ].join(' · ');
 }
 
@@ -41,6 +45,7 @@ export function ProjectCard({
   onDelete,
 }: ProjectCardProps): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompact('width');
   const swipeableRef = useRef<SwipeableMethods>(null);
   // A browser sends a click at the end of a mouse drag.
   const isSwipingRef = useRef(false);
@@ -92,9 +97,8 @@ export function ProjectCard({
             {name}
           </ThemedText>
           <ThemedText
-            variant="subheadline"
-            color="textSecondary"
-            numberOfLines={summary ? 1 : undefined}>
+            variant={isCompact || !summary ? 'footnote' : 'subheadline'}
+            color="textSecondary">
             {summary ? describeSummary(summary) : failureMessage}
           </ThemedText>
         </View>
@@ -118,8 +122,6 @@ export function ProjectCard({
     </Swipeable>
   );
 }
-
-const DELETE_ACTION_WIDTH = 72;
 
 const styles = StyleSheet.create({
   container: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm, overflow: 'visible' },

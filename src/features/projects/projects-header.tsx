@@ -1,23 +1,22 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { HeaderAction } from '@/components/header-action';
 import { ThemedText } from '@/components/themed-text';
 import { SPACING } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useTier } from '@/hooks/use-tier';
-
-const LARGE_TITLE_MIN_WIDTH = 360;
 
 export function ProjectsHeader(): ReactElement {
   const { push } = useNavigate();
   const tier = useTier();
-  const { width } = useWindowDimensions();
+  const isCompact = useIsCompact('width');
   return (
     <View style={styles.header}>
       <ThemedText
         role="heading"
-        variant={width >= LARGE_TITLE_MIN_WIDTH ? 'largeTitle' : 'title1'}
+        variant={isCompact ? 'title1' : 'largeTitle'}
         numberOfLines={1}
         adjustsFontSizeToFit
         style={styles.title}>

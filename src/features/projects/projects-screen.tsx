@@ -84,7 +84,7 @@ function ProjectList(): ReactElement {
       {entryToDelete && (
         <ConfirmDialog
           title={entryToDelete.summary ? `Delete “${entryToDelete.name}”?` : 'Delete this project?'}
-          message="Its edits and exported videos are removed from Beatlock for good. Your photos, and videos you saved or shared, stay where they are."
+          message="Its edits and exports are removed for good. Your photos and saved videos stay."
           actions={[
             {
               label: 'Delete',

@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppLogo } from '@/components/app-logo';
@@ -8,13 +8,12 @@ import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { ThemedText } from '@/components/themed-text';
 import { SPACING } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useStores } from '@/stores/stores-context';
-
-const COMPACT_MAX_HEIGHT = 700;
 
 export function WelcomeScreen(): ReactElement {
   const { hasSeenWelcome, updateSettings } = useStore(useStores().settings);
-  const isCompact = useWindowDimensions().height <= COMPACT_MAX_HEIGHT;
+  const isCompact = useIsCompact('height');
   if (hasSeenWelcome) return <Redirect href="/" />;
   return (
     <Screen
