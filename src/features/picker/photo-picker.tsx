@@ -27,6 +27,7 @@ import type { FileChooserKind, FileReceiverHandle } from './file-receiver-props'
 import { ImportFailureDialog } from './import-failure-dialog';
 import { ImportStatus } from './import-status';
 import { PickerActions } from './picker-actions';
+import { PickerToolbar } from './picker-toolbar';
 import { usePhotoImport } from './use-photo-import';
 import { usePhotoSelection } from './use-photo-selection';
 
