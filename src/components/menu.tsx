@@ -1,6 +1,13 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Platform, ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  Platform,
+  ScrollView,
+  type StyleProp,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TARGET_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -23,7 +30,7 @@ interface MenuProps {
 
 export function Menu({ items, label = 'Menu', style, renderTrigger }: MenuProps): ReactElement {
   const { colors } = useTheme();
-  const windowFrame = useSafeAreaFrame();
+  const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [anchorView, setAnchorView] = useState<View | null>(null);
   const [anchor, setAnchor] = useState<MenuAnchor | null>(null);
@@ -58,7 +65,10 @@ export function Menu({ items, label = 'Menu', style, renderTrigger }: MenuProps)
           onBackdropPress={closeMenu}
           onDismiss={() => pendingItem && runItem(pendingItem)}>
           <FloatingPanel
-            style={getMenuPosition(anchor, items.length * MIN_TARGET_SIZE, windowFrame, insets)}>
+            style={[
+              { position: 'absolute' },
+              getMenuPosition(anchor, items.length * MIN_TARGET_SIZE, windowSize, insets),
+            ]}>
             <ScrollView role="menu" aria-label={label} alwaysBounceVertical={false}>
               {items.map((item, index) => (
                 <MenuRow
