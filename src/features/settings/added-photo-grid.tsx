@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/icon';
 import { PhotoThumbnail } from '@/components/photo-thumbnail';
+import { SelectionMark } from '@/components/selection-mark';
 import { Touchable } from '@/components/touchable';
-import { RADIUS, SPACING } from '@/constants/theme';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -37,7 +36,6 @@ export function AddedPhotoGrid({
       keyExtractor={(assetId) => assetId}
       renderItem={({ item: assetId, index }) => {
         const isSelected = selectedIds.has(assetId);
-        const markColor = isSelected ? colors.accent : colors.backdrop;
         return (
           <Touchable
             role="checkbox"
@@ -46,10 +44,7 @@ export function AddedPhotoGrid({
             onPress={() => toggleAsset(assetId)}
             style={[styles.cell, { backgroundColor: colors.surface }]}>
             <PhotoThumbnail assetId={assetId} style={StyleSheet.absoluteFill} />
-            <View
-              style={[styles.mark, { backgroundColor: markColor, borderColor: colors.onMedia }]}>
-              {isSelected && <Icon name="check" size={14} color="onAccent" />}
-            </View>
+            <SelectionMark isSelected={isSelected} />
           </Touchable>
         );
       }}
@@ -58,13 +53,5 @@ export function AddedPhotoGrid({
 }
 
 const styles = StyleSheet.create({
-  cell: { aspectRatio: 1, alignItems: 'flex-end', margin: 1, padding: SPACING.sm },
-  mark: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderRadius: RADIUS.full,
-  },
+  cell: { aspectRatio: 1, margin: 1 },
 });
