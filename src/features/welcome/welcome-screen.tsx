@@ -11,6 +11,8 @@ import { SPACING } from '@/constants/theme';
 import { useIsCompact } from '@/hooks/use-is-compact';
 import { useStores } from '@/stores/stores-context';
 
+import { WelcomeVideo } from './welcome-video';
+
 export function WelcomeScreen(): ReactElement {
   const { hasSeenWelcome, updateSettings } = useStore(useStores().settings);
   const isCompact = useIsCompact('height');
@@ -34,6 +36,7 @@ export function WelcomeScreen(): ReactElement {
           Beatlock
         </ThemedText>
       </View>
+      <WelcomeVideo />
       <View style={styles.titles}>
         <ThemedText role="heading" variant={isCompact ? 'title2' : 'title1'} align="center">
           Your photos, on the beat
