@@ -59,7 +59,14 @@ export async function searchLibraryBySubject(
   ): Promise<SearchOutcome> {
     if (candidates.length === 0) return 'noMatch';
     const references = await referenceIndex.getReferences(asset.captureTimeMs ?? originTimeMs);
-    const match = SUBJECT_MATCHERS[project.subjectType](candidates, references);
+    const subjectSpecies = references.flatMap(({ species }) => species ?? []);
+    const match = SUBJECT_MATCHERS[project.subjectType](
+      candidates.filter(
+        ({ species }) =>
+          !species || subjectSpecies.length === 0 || subjectSpecies.includes(species),
+      ),
+      references,
+    );
     const isListed = match && match.confidence >= minConfidences.listed;
     if (!isListed || !areAnchorsValid(match.candidate.anchors, photoSize)) return 'noMatch';
     const { candidate, confidence } = match;

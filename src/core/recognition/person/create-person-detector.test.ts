@@ -66,10 +66,10 @@ it.each([1, 2, 3])('orders the eyes of a face after %i quarter turns', async (tu
   expectSubjectAt(await detectFaces(path), anchors);
 });
 
-it('finds no face in a landscape, and screens it with one model run', async () => {
+it('finds no face in a landscape, and screens it on a thumbnail', async () => {
   const path = getPath(getSample('noSubject'));
-  const runModel = jest.spyOn(context.modelRuntime, 'runModel');
+  const decodePhoto = jest.spyOn(context.rasterizer, 'decodePhoto');
   expect(await detectFaces(path, 'screening')).toEqual([]);
-  expect(runModel).toHaveBeenCalledTimes(1);
+  expect(decodePhoto.mock.calls).toEqual([[path, 480]]);
   expect(await detectFaces(path, 'thorough')).toEqual([]);
 });

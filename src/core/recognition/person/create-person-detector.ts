@@ -2,15 +2,13 @@ import { normalizePoint } from '../../geometry/point';
 import type { RasterImage } from '../../scene/rasterizer';
 import type { Candidate, SubjectDetector } from '../types';
 import { computeFaceEmbedding } from './compute-face-embedding';
-import { detectFaceBoxes, type ModelContext } from './detect-face-boxes';
-import { createTileRegions } from './face-regions';
-import { findFaces } from './find-faces';
+import type { ModelContext } from './detect-face-boxes';
+import { containsFace, findFaces } from './find-faces';
 import type { Face } from './locate-landmarks';
 
 /** A face of a tenth of the long side then fills the identity model's input. */
 const PHOTO_SIZE = 1500;
-const SCREENING_SIZE = 384;
-const MIN_SCREENING_SCORE = 0.4;
+const SCREENING_SIZE = 480;
 
 async function createCandidate(
   context: ModelContext,
@@ -33,9 +31,8 @@ export function createPersonDetector(context: ModelContext): SubjectDetector {
   return async ({ effort }, loadPhoto) => {
     if (effort === 'screening') {
       const thumbnail = await loadPhoto(SCREENING_SIZE);
-      const region = createTileRegions(thumbnail, 1)[0]!;
-      const boxes = await detectFaceBoxes(context, thumbnail, region, MIN_SCREENING_SCORE);
-      if (boxes.length === 0) return { photoSize: thumbnail.originalSize, candidates: [] };
+      const hasFace = await containsFace(context, thumbnail);
+      if (!hasFace) return { photoSize: thumbnail.originalSize, candidates: [] };
     }
     const photo = await loadPhoto(PHOTO_SIZE);
     const faces = await findFaces(context, photo, effort === 'thorough');

@@ -18,8 +18,11 @@ const FINE_TILE_FRACTION = 0.22;
 const MIN_TILE_SIZE_PX = 160;
 const ROTATION_ANGLES = [90, -90, 180, 45, -45].map((degrees) => (degrees * Math.PI) / 180);
 const MAX_ANGLE_DIFFERENCE = Math.PI / 9;
-/** In face sizes. */
 const MAX_EYE_DIFFERENCE = 0.15;
+const CONVERGED_EYE_DIFFERENCE = 0.015;
+const MAX_MESH_PASS_COUNT = 4;
+/** The detector is most reliable on a crop of this many face sizes. */
+const VERIFICATION_SCALE = 3.5;
 
 const getLongSide = ({ width, height }: Size): number => Math.max(width, height);
 
@@ -33,14 +36,35 @@ function createRotatedRegions(image: Size): CropRegion[] {
   );
 }
 
+/** Returns the mean distance between corresponding eyes, in face sizes. */
+function getEyeDifference({ eyes }: FaceBox, face: Face): number {
+  return (
+    (getDistance(eyes[0], face.eyes[0]) + getDistance(eyes[1], face.eyes[1])) / (2 * face.size)
+  );
+}
+
 function haveSameEyes(box: FaceBox, face: Face): boolean {
   const angleDifference = getAngle(...box.eyes) - getAngle(...face.eyes);
-  const meanDistance =
-    (getDistance(box.eyes[0], face.eyes[0]) + getDistance(box.eyes[1], face.eyes[1])) / 2;
   return (
     Math.cos(angleDifference) >= Math.cos(MAX_ANGLE_DIFFERENCE) &&
-    meanDistance <= MAX_EYE_DIFFERENCE * face.size
+    getEyeDifference(box, face) <= MAX_EYE_DIFFERENCE
   );
+}
+
+/** Runs the mesh on its own previous result, twice or until the eyes stop moving. */
+async function fitMesh(
+  context: ModelContext,
+  image: RasterImage,
+  box: FaceBox,
+): Promise<Face | null> {
+  let face = await locateLandmarks(context, image, box);
+  if (face.presence < MIN_PRESENCE) return null;
+  for (let passCount = 1; passCount < MAX_MESH_PASS_COUNT; passCount++) {
+    const previousFace = face;
+    face = await locateLandmarks(context, image, previousFace);
+    if (getEyeDifference(previousFace, face) <= CONVERGED_EYE_DIFFERENCE) break;
+  }
+  return face;
 }
 
 /**
@@ -52,13 +76,26 @@ async function refineFace(
   image: RasterImage,
   box: FaceBox,
 ): Promise<Face | null> {
-  const coarseFace = await locateLandmarks(context, image, box);
-  if (coarseFace.presence < MIN_PRESENCE) return null;
-  const face = await locateLandmarks(context, image, coarseFace);
+  const face = await fitMesh(context, image, box);
+  if (!face) return null;
   if (box.score >= CONFIDENT_SCORE && haveSameEyes(box, face)) return face;
-  const uprightBoxes = await detectFaceBoxes(context, image, getFaceRegion(face, 3.5), MIN_SCORE);
+  const uprightBoxes = await detectFaceBoxes(
+    context,
+    image,
+    getFaceRegion(face, VERIFICATION_SCALE),
+    MIN_SCORE,
+  );
   const confirmation = uprightBoxes.find((uprightBox) => haveSameEyes(uprightBox, face));
   return confirmation ? { ...face, score: confirmation.score } : null;
+}
+
+/** One detector pass over the whole image. The mesh decides when the best score is weak. */
+export async function containsFace(context: ModelContext, image: RasterImage): Promise<boolean> {
+  const boxes = await detectFaceBoxes(context, image, createTileRegions(image, 1)[0]!, MIN_SCORE);
+  for (const box of removeDuplicateFaces(boxes)) {
+    if (box.score >= CONFIDENT_SCORE || (await refineFace(context, image, box))) return true;
+  }
+  return false;
 }
 
 /** Searches in stages of growing cost, and stops at a confident face unless `isThorough` is set. */
