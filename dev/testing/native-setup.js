@@ -34,6 +34,11 @@ jest.mock('expo-media-library/legacy', () => require('./media-library-mock'));
 
 jest.mock('expo-video', () => ({
   VideoView: 'VideoView',
+  createVideoPlayer: () => ({
+    addListener: (_eventName, listener) => listener({ status: 'readyToPlay' }),
+    generateThumbnailsAsync: async () => [],
+    release: jest.fn(),
+  }),
   useVideoPlayer(source, setUpPlayer) {
     const [player] = require('react').useState(() => {
       const addListener = () => ({ remove: jest.fn() });

@@ -89,7 +89,7 @@ export function AccountDetails({ user, profile }: AccountDetailsProps): ReactEle
         <RequestDialog
           title="Delete your account?"
           message="You leave every chat, and the videos you sent are deleted for everyone. Projects on this device stay. This can’t be undone."
-          confirmLabel="Delete account"
+          confirmLabel="Delete"
           sendRequest={deleteOwnAccount}
           onClose={() => setIsDeleting(false)}
         />

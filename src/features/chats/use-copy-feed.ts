@@ -13,9 +13,10 @@ export function useCopyFeed(chat: Chat): CopyFeedState {
   const [feedStore] = useState(() => createCopyFeedStore(chatService, chat.id));
   const feed = useStore(feedStore);
   const hasReadTimes = useStore(chatSession, (state) => state.readTimes !== undefined);
+  const isOnline = useStore(chatSession, (state) => state.isOnline);
   const { page, watchCopies } = feed;
 
-  useEffect(() => watchCopies(), [watchCopies]);
+  useEffect(() => (isOnline ? watchCopies() : undefined), [isOnline, watchCopies]);
 
   useEffect(() => {
     if (!page) return;

@@ -39,6 +39,7 @@ export function createCopyFeedStore(
       failure: null,
 
       watchCopies() {
+        set({ failure: null });
         unsubscribe = chatService.watchLatestCopies(chatId, {
           next({ value, isFromCache }) {
             if (!isFromCache) set({ page: mergeLatestPage(get().page, value) });

@@ -85,6 +85,8 @@ export function createChatSessionStore(services: Services): ChatSessionStore {
       stopWatchingData();
       store.setState({ user, ...NO_USER_DATA, isReachable: true });
       void cache.write(null);
+    } else {
+      store.setState({ user });
     }
     if (!chatClient || !user?.isVerified || dataSubscriptions.length > 0) return;
     const { watchProfile, watchChats, watchReadTimes } = chatClient.chatService;
