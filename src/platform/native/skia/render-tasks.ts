@@ -43,17 +43,20 @@ function runWithSurface<Result>(
 /** Returns null when `data` is not an image. */
 export function decodeImage(skia: SkiaApi, data: SkData): SkImage | null {
   'worklet';
-  const lazyImage = skia.Image.MakeImageFromEncoded(data);
-  if (!lazyImage) return null;
+  const source = skia.Image.MakeImageFromEncoded(data);
+  if (!source) return null;
+  let isSourceDisposed = false;
   try {
-    // Drawing decodes the image on this thread and converts its colour profile to sRGB.
-    const size = { width: lazyImage.width(), height: lazyImage.height() };
-    return runWithSurface(skia, size, (surface) => {
-      surface.getCanvas().drawImage(lazyImage, 0, 0);
+    return runWithSurface(skia, { width: source.width(), height: source.height() }, (surface) => {
+      // Drawing decodes the image on this thread and converts its colour profile to sRGB.
+      surface.getCanvas().drawImage(source, 0, 0);
+      // A snapshot can copy the pixels, and three copies of 12 MP take 146 MB.
+      source.dispose();
+      isSourceDisposed = true;
       return surface.makeImageSnapshot();
     });
   } finally {
-    lazyImage.dispose();
+    if (!isSourceDisposed) source.dispose();
   }
 }
 
