@@ -13,7 +13,14 @@ export async function renderBlurPixels(
 ): Promise<RgbaPixels> {
   const pixels = await rasterizer.renderPixels(createImageScene(BLUR_SIZE), () => photo);
   // The library reads only `data` of its ImageData parameter, and blurs it in place.
-  imageDataRGB(pixels as unknown as ImageData, 0, 0, pixels.width, pixels.height, BLUR_RADIUS);
+  imageDataRGB(
+    pixels as unknown as Parameters<typeof imageDataRGB>[0],
+    0,
+    0,
+    pixels.width,
+    pixels.height,
+    BLUR_RADIUS,
+  );
   return pixels;
 }
 

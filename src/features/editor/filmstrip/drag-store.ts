@@ -52,3 +52,10 @@ export function advanceEdgeScroll(
     scrollOffset: clampNumber(state.scrollOffset + speed * elapsedMs, 0, maxOffset),
   };
 }
+
+/** Returns the position of item `index` while item `draggedIndex` is held over `dropIndex`. */
+export function getShiftedIndex(index: number, draggedIndex: number, dropIndex: number): number {
+  if (index === draggedIndex) return dropIndex;
+  if (index > draggedIndex && index <= dropIndex) return index - 1;
+  return index < draggedIndex && index >= dropIndex ? index + 1 : index;
+}

@@ -8,14 +8,13 @@ import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
 import { clampNumber } from '@/core/math';
-import { movePhoto } from '@/core/project/photo-edits';
 import type { Project } from '@/core/project/schema';
 import type { AvailabilityMap } from '@/hooks/use-asset-availability';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useTheme } from '@/hooks/use-theme';
 
 import type { EditorProps } from '../editor-props';
-import { type DragState, getDropIndex } from './drag-store';
+import { type DragState, getDropIndex, getShiftedIndex } from './drag-store';
 import { FilmstripItem } from './filmstrip-item';
 import { getIndexAtOffset, getItemOffset, ITEM_PITCH, STILL_HEIGHT, STILL_WIDTH } from './metrics';
 import { PhotoCount } from './photo-count';
@@ -43,7 +42,9 @@ function DraggedStill({
   const photo = photoId && project.photos.find(({ id }) => id === photoId);
   if (!photo) return null;
   return (
-    <View style={[styles.tile, styles.draggedStill, { left: pointerX - STILL_WIDTH / 2 }]}>
+    <View
+      testID="dragged-still"
+      style={[styles.tile, styles.draggedStill, { left: pointerX - STILL_WIDTH / 2 }]}>
       <AlignedStill photo={photo} subjectType={project.subjectType} style={styles.still} />
     </View>
   );
@@ -68,7 +69,11 @@ export function Filmstrip(props: FilmstripProps): ReactElement {
     dragStore,
     (state) => Math.ceil(state.viewportWidth / ITEM_PITCH) + 2 * OVERSCAN_COUNT,
   );
-  const { photos } = draggedPhotoId ? movePhoto(project, draggedPhotoId, dropIndex) : project;
+  const draggedIndex = project.photos.findIndex(({ id }) => id === draggedPhotoId);
+  // A browser cancels the gesture when the pressed element unmounts or moves in the DOM.
+  const mountedPhotos = [...project.photos.entries()].filter(
+    ([index]) => index === draggedIndex || (index >= firstIndex && index < firstIndex + itemCount),
+  );
   const selectedIndex = project.photos.findIndex(({ id }) => id === selectedPhotoId);
 
   useEffect(() => {
@@ -105,13 +110,13 @@ export function Filmstrip(props: FilmstripProps): ReactElement {
               width: getItemOffset(photoCount + 1) + SPACING.sm,
               height: STILL_HEIGHT + 10,
             }}>
-            {photos.slice(firstIndex, firstIndex + itemCount).map((photo, offset) => (
+            {mountedPhotos.map(([index, photo]) => (
               <FilmstripItem
                 key={photo.id}
                 photo={photo}
                 subjectType={project.subjectType}
                 status={getPhotoStatus(photo, availability)}
-                index={firstIndex + offset}
+                index={getShiftedIndex(index, draggedIndex, dropIndex)}
                 preview={preview}
                 isSelected={
                   selectedPhotoId === undefined ? undefined : photo.id === selectedPhotoId

@@ -12,7 +12,7 @@ import { advanceEdgeScroll, createDragStore, type DragState, getDropIndex } from
 import { getIndexAtOffset, HOLD_DURATION_MS } from './metrics';
 import { useScrollInput } from './use-scroll-input';
 
-/** One gesture serves the whole strip, so a drag survives the unmounting of its item. */
+/** One gesture serves the whole strip, so items need no handlers of their own. */
 export function useFilmstripDrag(
   { project, editor }: EditorProps,
   scrollViewRef: RefObject<ScrollView | null>,

@@ -7,6 +7,7 @@ import { Dialog } from '@/components/dialog';
 import { Slider } from '@/components/slider';
 import { THUMB_SIZE } from '@/components/slider-scale';
 import { TextField } from '@/components/text-field';
+import { ThemedText } from '@/components/themed-text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -72,6 +73,9 @@ export function ColorDialog({ initialColor, onSelect, onClose }: ColorDialogProp
       <View>
         {CHANNELS.map(({ name, label, max }) => (
           <View key={name}>
+            <ThemedText aria-hidden variant="footnote" weight="semibold" color="textSecondary">
+              {label}
+            </ThemedText>
             <View style={styles.gradient}>
               {GRADIENT_FRACTIONS.map((fraction) => (
                 <View
@@ -117,7 +121,8 @@ const styles = StyleSheet.create({
     height: SPACING.sm,
     flexDirection: 'row',
     marginHorizontal: THUMB_SIZE / 2,
-    marginBottom: -6,
+    marginTop: SPACING.xs,
+    marginBottom: -SPACING.sm,
     borderRadius: RADIUS.full,
     overflow: 'hidden',
   },

@@ -1,11 +1,10 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Dialog } from '@/components/dialog';
-import { Pill } from '@/components/pill';
+import { ListGroup } from '@/components/list-group';
+import { ListRow } from '@/components/list-row';
 import { ProgressBar } from '@/components/progress-bar';
-import { ThemedText } from '@/components/themed-text';
 import { loadAllStatistics } from '@/core/analysis/photo-statistics';
 import { groupNearDuplicates } from '@/core/arrange/near-duplicates';
 import { type PhotoOrder, sortPhotos } from '@/core/arrange/sort-photos';
@@ -18,7 +17,6 @@ import { useServices } from '@/services/services-context';
 import type { ProjectEdit } from '@/stores/project-autosave';
 import { describeError } from '@/utils/describe-error';
 
-import { ControlHint, ControlRow } from '../control-row';
 import type { EditorProps } from '../editor-props';
 
 type Thinning = Period | 'duplicates';
@@ -30,10 +28,10 @@ const ORDERS = [
 ] as const;
 
 const THINNINGS: readonly { thinning: Thinning; label: string }[] = [
-  { thinning: 'duplicates', label: 'Near-duplicates' },
-  { thinning: 'day', label: 'Best of each day' },
-  { thinning: 'week', label: 'Best of each week' },
-  { thinning: 'month', label: 'Best of each month' },
+  { thinning: 'duplicates', label: 'Skip near-duplicates' },
+  { thinning: 'day', label: 'Keep the best of each day' },
+  { thinning: 'week', label: 'Keep the best of each week' },
+  { thinning: 'month', label: 'Keep the best of each month' },
 ];
 
 export function ArrangeDialog({
@@ -119,20 +117,21 @@ export function ArrangeDialog({
   }
   return (
     <Dialog title="Arrange" onClose={onClose}>
-      <ControlRow>
+      <ListGroup title="Order">
         {ORDERS.map(({ order, label, icon, message }) => (
-          <Pill key={order} icon={icon} label={label} onPress={() => applyOrder(order, message)} />
+          <ListRow
+            key={order}
+            icon={icon}
+            label={label}
+            onPress={() => applyOrder(order, message)}
+          />
         ))}
-      </ControlRow>
-      <View>
-        <ThemedText variant="headline">Thin out</ThemedText>
-        <ControlHint>The other photos are skipped, not removed.</ControlHint>
-        <ControlRow>
-          {THINNINGS.map(({ thinning, label }) => (
-            <Pill key={thinning} label={label} onPress={() => setActiveThinning(thinning)} />
-          ))}
-        </ControlRow>
-      </View>
+      </ListGroup>
+      <ListGroup title="Thin out" footer="The other photos are skipped, not removed.">
+        {THINNINGS.map(({ thinning, label }) => (
+          <ListRow key={thinning} label={label} onPress={() => setActiveThinning(thinning)} />
+        ))}
+      </ListGroup>
       {skippedCount > 0 && (
         <Button
           label={`Bring back ${formatCount(skippedCount, 'skipped photo')}`}
