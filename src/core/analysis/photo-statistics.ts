@@ -11,6 +11,10 @@ import type { Scene } from '../scene/types';
 /** Side of the luma grid of a whole photo. */
 export const GRID_SIZE = 16;
 const SUBJECT_CROP_SIZE = 48;
+/** Centre-weighted metering, so that the background at the crop's edge counts little. */
+const CENTER_WEIGHTS = Array.from({ length: SUBJECT_CROP_SIZE }, (_, index) =>
+  Math.sin((Math.PI * (index + 0.5)) / SUBJECT_CROP_SIZE),
+);
 const LOAD_CONCURRENCY = 3;
 
 /** Luma values are in 0..255. */
@@ -46,8 +50,8 @@ async function measurePhoto(
   proxy: RasterImage,
 ): Promise<Uint8Array> {
   const side = SUBJECT_CROP_SIZE;
-  // The crop is two anchor distances wide, and mostly below the anchors, where a face is.
-  const matrix = getAlignmentMatrix({ ...photo, rotation: 0 }, [side / 2, side * 0.4], side / 2);
+  // The crop is 3.2 anchor distances wide, and centred slightly below the anchors, as a face is.
+  const matrix = getAlignmentMatrix({ ...photo, rotation: 0 }, [side / 2, side * 0.47], side / 3.2);
   const crop = await renderLuma(
     rasterizer,
     createImageScene({ width: side, height: side }, matrix),
@@ -58,21 +62,23 @@ async function measurePhoto(
     createImageScene({ width: GRID_SIZE, height: GRID_SIZE }),
     proxy,
   );
-  let [lumaSum, laplacianSum, pixelCount] = [0, 0, 0];
+  let [lumaSum, laplacianSum, weightSum] = [0, 0, 0];
   for (let row = 1; row < side - 1; row++) {
-    for (let index = row * side + 1; index < (row + 1) * side - 1; index++) {
+    for (let column = 1; column < side - 1; column++) {
+      const index = row * side + column;
       const luma = crop[index]!;
       // Pixels outside the photo are black.
       if (luma === 0) continue;
-      pixelCount++;
-      lumaSum += luma;
-      laplacianSum += Math.abs(
-        4 * luma - crop[index - 1]! - crop[index + 1]! - crop[index - side]! - crop[index + side]!,
-      );
+      const weight = CENTER_WEIGHTS[row]! * CENTER_WEIGHTS[column]!;
+      const neighborSum =
+        crop[index - 1]! + crop[index + 1]! + crop[index - side]! + crop[index + side]!;
+      weightSum += weight;
+      lumaSum += weight * luma;
+      laplacianSum += weight * Math.abs(4 * luma - neighborSum);
     }
   }
   return new Uint8Array(
-    Uint8ClampedArray.of(lumaSum / pixelCount, (4 * laplacianSum) / pixelCount, ...grid),
+    Uint8ClampedArray.of(lumaSum / weightSum, (3 * laplacianSum) / weightSum, ...grid),
   );
 }
 
