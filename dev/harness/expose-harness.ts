@@ -11,6 +11,7 @@ import { createSampleProject, type SampleProjectOptions } from './create-sample-
 import { createAlignedProject } from './create-aligned-project';
 import { recognizeCases } from './recognize-cases';
 import { searchFromExample } from './search-from-example';
+import { renderStills } from './render-stills';
 import { waitForRecognition } from './wait-for-recognition';
 
 export interface HarnessContext {
@@ -33,6 +34,7 @@ function createHarness(context: HarnessContext) {
     createAlignedProject: createAlignedProject.bind(null, context),
     recognizeCases,
     searchFromExample: searchFromExample.bind(null, context.services.subjectRecognizer),
+    renderStills: renderStills.bind(null, context),
     waitForRecognition: (projectId: string) => waitForRecognition(context.stores, projectId),
   };
 }

@@ -36,7 +36,7 @@ export function VideoResult({ job, header }: VideoResultProps): ReactElement {
       </Screen>
     );
   }
-  const song = job.bpm === null ? 'your song' : `your ${job.bpm} BPM song`;
+  const song = job.bpm === null ? 'your song' : `your ${job.bpm}\u00a0BPM song`;
   return (
     <MediaLayout
       header={header}

@@ -6,8 +6,14 @@ import { setCanvasFont } from './canvas-fonts';
 
 type Context = CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D;
 
+/** Above this scale the nearest mipmap level is the image itself, so building levels is wasted. */
+const MAX_MIPMAP_SCALE = Math.SQRT1_2;
+
 function drawBitmap(context: Context, bitmap: ImageBitmap, { matrix, gain = 1 }: ImageLayer): void {
   context.transform(...matrix);
+  const { a, b, c, d } = context.getTransform();
+  const scale = Math.min(Math.hypot(a, b) / bitmap.width, Math.hypot(c, d) / bitmap.height);
+  context.imageSmoothingQuality = scale < MAX_MIPMAP_SCALE ? 'medium' : 'low';
   context.drawImage(bitmap, 0, 0, 1, 1);
   // Safari has no Canvas `filter`, so compositing applies the gain.
   context.globalAlpha = Math.abs(gain - 1);
@@ -42,7 +48,6 @@ export function drawScene(context: Context, scene: Scene, getImage: ImageLookup)
   const { width, height } = context.canvas;
   context.fillStyle = '#000000';
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
   for (const layer of scene.layers) {
     context.save();
     try {
