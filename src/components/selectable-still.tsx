@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { OPACITY, RADIUS, SPACING } from '@/constants/theme';
 import type { StillPhoto } from '@/core/preview/still-thumbnail';
@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { playHaptic } from '@/utils/haptics';
 
 import { AlignedStill } from './aligned-still';
-import { Icon } from './icon';
+import { SelectionMark } from './selection-mark';
 import { Touchable } from './touchable';
 
 interface SelectableStillProps {
@@ -45,16 +45,7 @@ export function SelectableStill({
         subjectType={subjectType}
         style={[styles.still, isDimmed && styles.dimmed]}
       />
-      <View
-        style={[
-          styles.checkmark,
-          {
-            borderColor: colors.onMedia,
-            backgroundColor: isSelected ? colors.accent : colors.scrim,
-          },
-        ]}>
-        {isSelected && <Icon name="check" size={14} color="onAccent" />}
-      </View>
+      <SelectionMark isSelected={isSelected} />
     </Touchable>
   );
 }
@@ -63,15 +54,4 @@ const styles = StyleSheet.create({
   cell: { aspectRatio: 3 / 4, margin: SPACING.xs, borderRadius: RADIUS.md },
   still: { flex: 1, borderRadius: RADIUS.md },
   dimmed: { opacity: OPACITY.disabled },
-  checkmark: {
-    position: 'absolute',
-    top: 6,
-    right: 6,
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderRadius: RADIUS.full,
-  },
 });

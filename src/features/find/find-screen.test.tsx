@@ -1,9 +1,10 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createSubjectRef } from '@/core/recognition/subject-ref';
 
 import { createTestApp } from '../../../dev/testing/create-test-app';
 import { createMemoryPhotoLibrary } from '../../../dev/testing/memory-photo-library';
+import { pressControl } from '../../../dev/testing/press-control';
 import { renderScreen } from '../../../dev/testing/render-screen';
 import {
   createFaceCandidate,
@@ -41,15 +42,12 @@ async function renderFindScreen({ permission = 'granted', subjectType = 'person'
   };
 }
 
-const pressControl = async (role, name) =>
-  fireEventAsync.press(await screen.findByRole(role, { name }));
-
 it('adds the ticked matches with their anchors, oldest first, as one undo step', async () => {
   const { getPhotos, undoEdit } = await renderFindScreen();
-  await pressControl('button', 'Search');
-  await pressControl('checkbox', /^Not sure, photo 1/);
-  await pressControl('checkbox', /^Matches, photo 1/);
-  await pressControl('button', 'Add 2 photos');
+  await pressControl('Search');
+  await pressControl(/^Not sure, photo 1/, 'checkbox');
+  await pressControl(/^Matches, photo 1/, 'checkbox');
+  await pressControl('Add 2 photos');
   expect(await screen.findByText('Added 2 photos')).toBeOnTheScreen();
   expect(getPhotos().slice(1)).toMatchObject([
     {

@@ -27,7 +27,7 @@ export function getSubjectTexts({ subjectType, subjectText }: RecognizableProjec
     case 'pet':
       return {
         ...titles,
-        heading: 'Photos of pets that look like yours',
+        heading: 'Pets that look like yours',
         uncertainTitle: 'Looks similar',
         uncertainHint: 'Closest first. Tick the ones that are yours.',
       };

@@ -57,7 +57,9 @@ export function ResultsView({ project, search, onChangeScope }: ResultsViewProps
       (current) => addSearchMatches(current, selectedMatches, inputs, services.createId),
       `Added ${formatCount(selectedCount, 'photo')}`,
     );
-    if (outcome !== 'photoLimit') goBack(`/project/${project.id}`);
+    if (outcome === 'photoLimit') return;
+    selection.deselectMatches(selectedMatches);
+    goBack(`/project/${project.id}`);
   }
 
   function renderContent(): ReactElement {

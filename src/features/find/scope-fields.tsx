@@ -1,12 +1,15 @@
 import { format } from 'date-fns/format';
 import { subYears } from 'date-fns/subYears';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '@/components/date-field';
+import type { DateFieldProps } from '@/components/date-field-props';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { Menu } from '@/components/menu';
 import { SwitchRow } from '@/components/switch-row';
+import { SPACING } from '@/constants/theme';
 import { getCaptureRange } from '@/core/project/capture-date';
 import type { Project } from '@/core/project/schema';
 import { useAlbums } from '@/hooks/use-albums';
@@ -28,12 +31,20 @@ function getDefaultDays({ photos }: Project): SearchScope['days'] {
   return [earliestDay ?? formatDay(subYears(new Date(), 1)), formatDay(new Date())];
 }
 
+function DateRow(props: DateFieldProps): ReactElement {
+  return (
+    <View style={styles.dateRow}>
+      <ListRow label={props.label} accessory={<DateField {...props} />} />
+    </View>
+  );
+}
+
 export function ScopeFields({ project, scope, onChange }: ScopeFieldsProps): ReactElement {
   const albums = useAlbums() ?? [];
   const { days } = scope;
   const setDays = (nextDays: SearchScope['days']): void => onChange({ ...scope, days: nextDays });
   return (
-    <ListGroup footer="The search runs on this device. No photo is uploaded.">
+    <ListGroup footer="Your photos stay on this device.">
       <Menu
         label="Albums"
         items={[null, ...albums].map((album) => ({
@@ -56,22 +67,10 @@ export function ScopeFields({ project, scope, onChange }: ScopeFieldsProps): Rea
         value={days !== null}
         onChange={(isLimited) => setDays(isLimited ? getDefaultDays(project) : null)}
       />
-      {days && (
-        <ListRow
-          label="From"
-          accessory={
-            <DateField label="From" value={days[0]} onChange={(day) => setDays([day, days[1]])} />
-          }
-        />
-      )}
-      {days && (
-        <ListRow
-          label="To"
-          accessory={
-            <DateField label="To" value={days[1]} onChange={(day) => setDays([days[0], day])} />
-          }
-        />
-      )}
+      {days && <DateRow label="From" value={days[0]} onChange={(day) => setDays([day, days[1]])} />}
+      {days && <DateRow label="To" value={days[1]} onChange={(day) => setDays([days[0], day])} />}
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({ dateRow: { paddingVertical: SPACING.xs } });

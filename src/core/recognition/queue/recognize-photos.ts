@@ -26,7 +26,7 @@ interface Task {
 }
 
 /** False for a confidence of NaN, so a matching error never gives `auto`. */
-export function isConfident(match: SubjectMatch | null): boolean {
+function isConfident(match: SubjectMatch | null): boolean {
   return match !== null && match.confidence >= CONFIDENCE_THRESHOLD;
 }
 
