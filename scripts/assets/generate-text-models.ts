@@ -2,8 +2,9 @@ import { foldText } from '../../src/core/recognition/text/fold-text';
 import { SEPARATOR } from '../../src/core/recognition/text/types';
 import { readPackageFile, writeModelFile } from './model-files';
 import { DataType, OnnxGraph } from './onnx/onnx-graph';
-import { prependRgbaInput } from './onnx/rgba-input';
+import { addRgbaInput, type Normalization, prependRgbaInput } from './onnx/rgba-input';
 
+const NORMALIZATION: Normalization = { mean: 127.5, scale: 127.5, channelOrder: 'bgr' };
 const TEXT_PIXEL_THRESHOLD = 0.3;
 const CLASS_COUNT_PER_STEP = 10;
 
@@ -22,15 +23,16 @@ export function readDictionary(): string[] {
   return [...readOcrAsset(OCR_FILE_NAMES.dictionary).toString().split('\n'), ' '];
 }
 
-function loadGraph(fileName: string): OnnxGraph {
-  const graph = new OnnxGraph(readOcrAsset(fileName));
-  prependRgbaInput(graph, { mean: 127.5, scale: 127.5, channelOrder: 'bgr' });
-  return graph;
-}
-
-/** Replaces the probability map with the `TextMask` of extract-regions.ts. */
+/** Adds the input `contrastPercent`, and replaces the probability map with a `TextMask`. */
 function createDetectorModel(): Uint8Array {
-  const graph = loadGraph(OCR_FILE_NAMES.detector);
+  const graph = new OnnxGraph(readOcrAsset(OCR_FILE_NAMES.detector));
+  const percent = graph.addCast(
+    graph.addInput('contrastPercent', DataType.UINT8, [1]),
+    DataType.FLOAT,
+  );
+  const contrast = graph.addNode('Div', [percent, graph.addFloats([100])]);
+  const input = graph.addNode('Mul', [addRgbaInput(graph, NORMALIZATION), contrast]);
+  graph.replaceInput(graph.originalInputNames[0]!, input);
   const map = graph.addNode('Squeeze', graph.originalOutputNames, { axes: [0, 1] });
   const padColumns = (left: number, right: number): string =>
     graph.addNode('Pad', [map, graph.addIntegers([0, left, 0, right])]);
@@ -48,7 +50,8 @@ function createDetectorModel(): Uint8Array {
 
 /** Replaces the 6,625 classes of each step with the most probable ones, as folded code points. */
 function createRecognizerModel(): Uint8Array {
-  const graph = loadGraph(OCR_FILE_NAMES.recognizer);
+  const graph = new OnnxGraph(readOcrAsset(OCR_FILE_NAMES.recognizer));
+  prependRgbaInput(graph, NORMALIZATION);
 
   const codePoints = Int32Array.of(
     0,

@@ -6,7 +6,7 @@ import { getSpellings } from './fold-text';
 import { listWords } from './list-words';
 import { createPhotoReader, type PhotoReader } from './photo-reader';
 import { getBoundingRect, getRegionCorners, getRegionPoint } from './region';
-import { createPass } from './search-passes';
+import { createPass, HIGH_CONTRAST } from './search-passes';
 import type { Word } from './types';
 import { validateSubjectText } from './validate-subject-text';
 
@@ -22,8 +22,8 @@ function createCandidate({ region, text, confidence }: Word, imageSize: Size): C
 }
 
 async function containsText(thumbnail: PhotoReader): Promise<boolean> {
-  const { area, scale } = createPass(thumbnail.imageSize, THUMBNAIL_SIZE);
-  return (await thumbnail.detectRegions(area, scale)).length > 0;
+  const pass = createPass(thumbnail.imageSize, THUMBNAIL_SIZE, HIGH_CONTRAST);
+  return (await thumbnail.detectRegions(pass)).length > 0;
 }
 
 async function findWords(reader: PhotoReader, text: string, isThorough: boolean): Promise<Word[]> {

@@ -2,12 +2,14 @@ import { MAX_SUBJECT_TEXT_LENGTH } from '../../project/schema';
 import { getMeanProbability } from './ctc';
 import type { PhotoReader } from './photo-reader';
 import { readRegion } from './read-region';
-import { getArea } from './region';
+import { areOverlapping, getArea } from './region';
 import { getStandardPasses } from './search-passes';
 import type { Line, Token, Word } from './types';
 import { getCharacterTokens, getPitch, hasWordGap, locateTokens } from './word-geometry';
 
 const MAX_LINE_COUNT = 12;
+/** With fewer words than this, the next pass runs too. */
+const MIN_WORD_COUNT = 3;
 const MIN_PROBABILITY = 0.8;
 
 function splitWords(line: Line): Word[] {
@@ -33,12 +35,14 @@ function isLegible({ text, confidence }: Word): boolean {
 /** Returns the legible words of the largest lines in upper case, the most prominent first. */
 export async function listWords(reader: PhotoReader): Promise<Word[]> {
   const words: Word[] = [];
-  for (const { area, scale } of getStandardPasses(reader.imageSize)) {
-    const regions = await reader.detectRegions(area, scale);
+  for (const pass of getStandardPasses(reader.imageSize)) {
+    const regions = await reader.detectRegions(pass);
     for (const region of regions.slice(0, MAX_LINE_COUNT)) {
-      words.push(...splitWords(await readRegion(reader, region, true)).filter(isLegible));
+      for (const word of splitWords(await readRegion(reader, region, true)).filter(isLegible)) {
+        if (!words.some((other) => areOverlapping(other.region, word.region))) words.push(word);
+      }
     }
-    if (words.length > 0) break;
+    if (words.length >= MIN_WORD_COUNT) break;
   }
   return words.sort((a, b) => getArea(b.region) - getArea(a.region));
 }

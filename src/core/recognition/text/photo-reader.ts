@@ -6,7 +6,7 @@ import { type CropRegion, getCropMatrix, renderCrop } from '../crop';
 import { getOutput } from '../model-output';
 import type { DetectorContext, ModelName, PhotoLoader, Tensor } from '../types';
 import { extractRegions } from './extract-regions';
-import { BLANK, type Line, type Step } from './types';
+import { BLANK, type Line, type SearchPass, type Step } from './types';
 
 const DETECTOR_STRIDE = 32;
 const LINE_HEIGHT = 48;
@@ -27,8 +27,8 @@ interface Reading {
 
 /** Runs the text models on crops of one photo. Coordinates are pixels of `imageSize`. */
 export interface PhotoReader extends Pick<Reading, 'photoSize' | 'imageSize'> {
-  /** Finds the text lines in `area`, resized by `scale`. The largest comes first. */
-  detectRegions(area: CropRegion, scale: number): Promise<readonly CropRegion[]>;
+  /** Returns the text lines, largest first. */
+  detectRegions(pass: SearchPass): Promise<readonly CropRegion[]>;
   /** `stretch` multiplies the width of the crop. */
   readLine(region: CropRegion, stretch?: number): Promise<Line>;
   saveReading(): Promise<void>;
@@ -78,14 +78,17 @@ export async function createPhotoReader(
     name: ModelName,
     region: CropRegion,
     size: Size,
+    otherInputs?: Record<string, Tensor>,
   ): Promise<Record<string, Tensor>> {
     const pixels = await renderCrop(rasterizer, await loadPhoto(maxSize), region, size);
     isModified = true;
-    return modelRuntime.runModel(name, { pixels });
+    return modelRuntime.runModel(name, { pixels, ...otherInputs });
   }
 
-  async function runDetector(area: CropRegion, size: Size): Promise<CropRegion[]> {
-    const outputs = await runModel('textDetector', area, size);
+  async function runDetector({ area, contrast }: SearchPass, size: Size): Promise<CropRegion[]> {
+    const outputs = await runModel('textDetector', area, size, {
+      contrastPercent: { data: Uint8Array.of(Math.round(100 * contrast)), dims: [1] },
+    });
     const mask = {
       runEdges: getOutput(outputs, 'runEdges').data,
       runSums: getOutput(outputs, 'runSums').data,
@@ -97,11 +100,13 @@ export async function createPhotoReader(
     photoSize: reading.photoSize,
     imageSize: reading.imageSize,
 
-    async detectRegions(area, scale) {
+    async detectRegions(pass) {
+      const { area, scale, contrast } = pass;
       const getInputLength = (length: number): number =>
         DETECTOR_STRIDE * Math.max(1, Math.round((length * scale) / DETECTOR_STRIDE));
       const size = { width: getInputLength(area.width), height: getInputLength(area.height) };
-      return (reading.regions[getCropKey(area, size)] ??= await runDetector(area, size));
+      const key = `${getCropKey(area, size)},${contrast}`;
+      return (reading.regions[key] ??= await runDetector(pass, size));
     },
 
     async readLine(region, stretch = 1) {

@@ -1,12 +1,13 @@
 import type { CropRegion } from '../crop';
 import { getMeanProbability } from './ctc';
 import type { PhotoReader } from './photo-reader';
-import { rotateRegion } from './region';
+import { containsPoint, getRegionCorners, rotateRegion } from './region';
 import type { Line } from './types';
 import { getCharacterTokens } from './word-geometry';
 
 /** A line with this mean probability needs no reading in another direction. */
 const MIN_CLEAR_PROBABILITY = 0.85;
+const MIN_CERTAIN_PROBABILITY = 0.95;
 const STEEP_ANGLE = Math.PI / 3;
 
 /** Each character counts by how far its probability exceeds one half. */
@@ -14,7 +15,7 @@ function getEvidence(line: Line): number {
   return getCharacterTokens(line).reduce((sum, { probability }) => sum + probability - 0.5, 0);
 }
 
-function isClearLine(line: Line): boolean {
+export function isClearLine(line: Line): boolean {
   return getMeanProbability(getCharacterTokens(line)) > MIN_CLEAR_PROBABILITY;
 }
 
@@ -41,4 +42,18 @@ export async function readRegion(
     lines.push(line);
   }
   return lines.reduce((best, line) => (getEvidence(line) > getEvidence(best) ? line : best));
+}
+
+/** Returns a line that covers all of `region` and leaves no doubt about any character. */
+export function findCertainLine(lines: readonly Line[], region: CropRegion): Line | undefined {
+  const { width, height } = region;
+  const core = { ...region, width: Math.max(0, width - height / 2), height: height / 2 };
+  return lines.find(
+    (line) =>
+      line.region.height < 1.5 * height &&
+      line.region.width < width + height &&
+      getRegionCorners(core).every((corner) => containsPoint(line.region, corner)) &&
+      isClearLine(line) &&
+      getCharacterTokens(line).every(({ probability }) => probability > MIN_CERTAIN_PROBABILITY),
+  );
 }

@@ -20,7 +20,11 @@ const CROP_VARIANTS = [
 /** Detects lines again around `word`, levelled and at the size that suits the detector best. */
 async function redetectRegions(reader: PhotoReader, word: CropRegion): Promise<CropRegion[]> {
   const area = { ...word, width: word.width + 4 * word.height, height: 4 * word.height };
-  const regions = await reader.detectRegions(area, DETECTION_TEXT_HEIGHT / word.height);
+  const regions = await reader.detectRegions({
+    area,
+    scale: DETECTION_TEXT_HEIGHT / word.height,
+    contrast: 1,
+  });
   return regions
     .filter((region) => areOverlapping(word, region))
     .map((region) => (Math.cos(region.angle - word.angle) < 0 ? rotateRegion(region, 2) : region));

@@ -1,32 +1,30 @@
 import type { Size } from '../../geometry/types';
 import type { CropRegion } from '../crop';
 import { rotateRegion } from './region';
+import type { SearchPass } from './types';
 
 const COARSE_SIZE = 512;
 const FINE_SIZE = 1280;
 const MEDIUM_SIZE = 864;
 /** Joins letters that fill the photo or stand far apart. */
 const OVERVIEW_SIZE = 256;
+/** The detector misses different lines at each contrast, so the passes alternate. */
+export const HIGH_CONTRAST = 2.2;
 const MAX_SCALE = 2;
 const MIN_TILED_IMAGE_SIZE = 1700;
 const TILE_SHARE = 0.56;
 
-export interface SearchPass {
-  readonly area: CropRegion;
-  /** Detector pixels for each image pixel. */
-  readonly scale: number;
-}
-
 /** Returns a pass over the whole image, resized to `longSide`. */
-export function createPass({ width, height }: Size, longSide: number): SearchPass {
+export function createPass({ width, height }: Size, longSide: number, contrast = 1): SearchPass {
   return {
     area: { center: [width / 2, height / 2], width, height, angle: 0 },
     scale: Math.min(MAX_SCALE, longSide / Math.max(width, height)),
+    contrast,
   };
 }
 
 export function getStandardPasses(imageSize: Size): SearchPass[] {
-  return [createPass(imageSize, COARSE_SIZE), createPass(imageSize, FINE_SIZE)];
+  return [createPass(imageSize, COARSE_SIZE), createPass(imageSize, FINE_SIZE, HIGH_CONTRAST)];
 }
 
 /** Four overlapping tiles at full resolution need a third of the memory of one pass. */
@@ -38,6 +36,7 @@ function getTilePasses({ width, height }: Size): SearchPass[] {
     positions.map((x): SearchPass => ({
       area: { ...tile, center: [x * width, y * height] },
       scale: 1,
+      contrast: 1,
     })),
   );
 }
@@ -46,9 +45,9 @@ export function getThoroughPasses(imageSize: Size): SearchPass[] {
   const mediumPass = createPass(imageSize, MEDIUM_SIZE);
   return [
     ...getStandardPasses(imageSize),
-    createPass(imageSize, OVERVIEW_SIZE),
+    createPass(imageSize, OVERVIEW_SIZE, HIGH_CONTRAST),
     mediumPass,
-    { ...mediumPass, area: rotateRegion(mediumPass.area, 1) },
+    { ...mediumPass, area: rotateRegion(mediumPass.area, 1), contrast: HIGH_CONTRAST },
     ...getTilePasses(imageSize),
   ];
 }

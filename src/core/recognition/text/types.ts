@@ -27,3 +27,12 @@ export interface Word {
   readonly text: string;
   readonly confidence: number;
 }
+
+/** One run of the detector. */
+export interface SearchPass {
+  readonly area: CropRegion;
+  /** Detector pixels for each image pixel. */
+  readonly scale: number;
+  /** Multiplies the input around mid-grey, by at most 2.55. */
+  readonly contrast: number;
+}
