@@ -137,15 +137,22 @@ export function applyTap(draft: MarkerDraft, point: Point): MarkerDraft {
 export function selectMarker(
   draft: MarkerDraft,
   index: MarkerIndex,
-  { stageSize }: ViewContext,
+  context: ViewContext,
 ): MarkerDraft {
+  const { stageSize } = context;
   const position = getMarkerPosition(draft, index);
   const visiblePosition: Point = [
     clampNumber(position[0], MARKER_RADIUS, stageSize.width - MARKER_RADIUS),
     clampNumber(position[1], MARKER_RADIUS, stageSize.height - MARKER_RADIUS),
   ];
   const view = transformView(draft.view, 1, position, visiblePosition);
-  return { ...draft, view, activeIndex: index, unplacedIndex: null };
+  const isVisible = getVisibleIndices(draft, context).includes(index);
+  return {
+    ...draft,
+    view,
+    activeIndex: index,
+    unplacedIndex: isVisible ? draft.unplacedIndex : null,
+  };
 }
 
 export function nudgeMarker(
@@ -155,7 +162,8 @@ export function nudgeMarker(
   index = draft.activeIndex,
 ): MarkerDraft {
   const [x, y] = getMarkerPosition(draft, index);
-  return selectMarker(moveMarker(draft, index, [x + offset[0], y + offset[1]]), index, context);
+  const moved = moveMarker(draft, index, [x + offset[0], y + offset[1]]);
+  return selectMarker({ ...moved, unplacedIndex: null }, index, context);
 }
 
 export function swapMarkers(draft: MarkerDraft): MarkerDraft {

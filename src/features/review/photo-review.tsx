@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/banner';
@@ -185,7 +185,8 @@ export function PhotoReview({
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
-  stage: { flex: 1, overflow: 'hidden' },
+  // With `hidden`, a browser would scroll the stage to a marker outside it that takes the focus.
+  stage: { flex: 1, overflow: Platform.OS === 'web' ? ('clip' as 'hidden') : 'hidden' },
   message: { flexGrow: 1 },
   controls: { width: '100%', maxWidth: MAX_CONTENT_WIDTH.column, alignSelf: 'center' },
 });
