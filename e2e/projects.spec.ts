@@ -60,10 +60,13 @@ test('acceptance 12: a project is deleted after confirmation and its photos stay
   await expectAccessible(page);
 
   const { y } = (await getButton(page, /^Puppy year/).boundingBox())!;
-  await page.mouse.move(300, y + 30);
-  await page.mouse.down();
-  await page.mouse.move(120, y + 30, { steps: 8 });
-  await page.mouse.up();
+  // The first swipe returns to its start, and must neither open nor delete the project.
+  for (const endX of [300, 120]) {
+    await page.mouse.move(300, y + 30);
+    await page.mouse.down();
+    for (const x of [200, endX]) await page.mouse.move(x, y + 30, { steps: 5 });
+    await page.mouse.up();
+  }
   await getButton(page, 'Delete').click();
   await expect(getButton(page, /^Park days/)).toBeVisible();
   await expect(page.getByText('Puppy year')).toHaveCount(0);

@@ -47,7 +47,7 @@ export function ProjectCard({
   const { colors } = useTheme();
   const isCompact = useIsCompact('width');
   const swipeableRef = useRef<SwipeableMethods>(null);
-  // A browser sends a click at the end of a mouse drag.
+  // A browser sends a click at the end of a mouse drag, even after the row has closed.
   const isSwipingRef = useRef(false);
   const editItems: MenuItem[] = [
     { label: 'Rename', icon: 'edit', onPress: onRename },
@@ -68,7 +68,7 @@ export function ProjectCard({
       rightThreshold={DELETE_ACTION_WIDTH}
       overshootFriction={8}
       onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
-      onSwipeableClose={() => (isSwipingRef.current = false)}
+      onSwipeableClose={() => setTimeout(() => (isSwipingRef.current = false))}
       onSwipeableWillOpen={completeSwipe}
       renderRightActions={() => (
         <View style={[styles.deleteAction, { backgroundColor: colors.destructive }]}>
