@@ -5,7 +5,7 @@ export interface LicenseNotice {
   readonly url: string;
 }
 
-/** Models and data that the app bundles. Their packages are not production dependencies. */
+/** Models, data and code that the app bundles but that no production dependency names. */
 export const CREDITS: readonly LicenseNotice[] = [
   {
     name: 'GeoNames place names',
@@ -36,5 +36,11 @@ export const CREDITS: readonly LicenseNotice[] = [
     license: 'Trained for Beatlock',
     text: 'The model starts from the MobileNetV2 weights in NSFWJS (MIT, Infinite Red). Its training data are PASCAL VOC 2012 (Everingham et al.) with Animal-Pose labels (Cao et al.), Oxford-IIIT Pet (Parkhi et al.), the CAT dataset (Zhang et al.) and Columbia Dogs (Liu et al.). None of their photos is in the app.',
     url: 'https://github.com/infinitered/nsfwjs',
+  },
+  {
+    name: 'libheif',
+    license: 'LGPL-3.0',
+    text: 'In a browser, HEIC photos are read by libheif, as built in the heic-to package. It is unchanged, and loaded as a separate file that can be replaced. The entry for heic-to has the licence text.',
+    url: 'https://github.com/strukturag/libheif',
   },
 ];
