@@ -1,11 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Modal } from 'react-native';
 
 import { AppError } from '@/core/errors';
 import { useNavigate } from '@/hooks/use-navigate';
 
 import { renderScreen } from '../../dev/testing/render-screen';
 import { Button } from './button';
+import { Dialog } from './dialog';
 import { Menu } from './menu';
 import { PromptDialog } from './prompt-dialog';
 import { ScreenHeader } from './screen-header';
@@ -97,4 +99,11 @@ test('a prompt keeps the text and explains a failed submission', async () => {
   expect(onSubmit).toHaveBeenCalledWith('Park days');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue(' Park days ');
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('a toast shows once, in front of an open dialog', async () => {
+  const { stores } = await renderScreen(() => <Dialog title="Send" onClose={jest.fn()} />);
+  act(() => stores.toasts.getState().showToast('Saved'));
+  expect(screen.getAllByText('Saved')).toHaveLength(1);
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Saved')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useId, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { FloatingPanel } from './floating-panel';
 import { IconButton } from './icon-button';
 import { ModalLayer } from './modal-layer';
 import { ThemedText } from './themed-text';
+import { ToastRegion } from './toast-region';
 
 const PADDING = 20;
 const DOUBLE_TAP_INTERVAL_MS = 300;
@@ -38,6 +39,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const dialogId = useId();
   const [mountTimeMs] = useState(() => performance.now());
   const margins = { marginTop: insets.top + SPACING.md, marginBottom: insets.bottom + SPACING.md };
   return (
@@ -83,6 +85,7 @@ export function Dialog({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </FloatingPanel>
       </KeyboardAvoidingView>
+      <ToastRegion dialogId={dialogId} />
     </ModalLayer>
   );
 }

@@ -1,27 +1,18 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
+import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
-import { COLORS, RADIUS, SPACING } from '@/constants/theme';
-import { ColorSchemeContext } from '@/hooks/use-theme';
 import { useStores } from '@/stores/stores-context';
 
-import { Button } from './button';
-import { FloatingPanel } from './floating-panel';
-import { HEADER_HEIGHT } from './screen-header';
-import { ThemedText } from './themed-text';
+import { ToastRegion } from './toast-region';
 
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 6000;
 const READING_MS_PER_CHARACTER = 55;
 
-/** Shows the toast store's current toast below the header, so that it covers no header control. */
+/** Announces and times the current toast. The root layout mounts it once. */
 export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
-  const { toasts } = useStores();
-  const { toast, dismissToast } = useStore(toasts);
+  const { toast, dismissToast } = useStore(useStores().toasts);
 
   useEffect(() => {
     if (!toast) return;
@@ -35,57 +26,5 @@ export function ToastHost(): ReactElement {
     return () => clearTimeout(timeout);
   }, [toast, dismissToast]);
 
-  function runAction(): void {
-    if (toasts.getState().toast !== toast) return;
-    dismissToast();
-    toast?.action?.onPress();
-  }
-
-  const region = (
-    <View
-      role="status"
-      style={[
-        styles.region,
-        !toast?.action && styles.passThrough,
-        { top: insets.top + HEADER_HEIGHT },
-      ]}>
-      {toast && (
-        <ColorSchemeContext value="dark">
-          <FloatingPanel key={toast.id} style={styles.toast}>
-            <ThemedText variant="subheadline" weight="medium" style={styles.message}>
-              {toast.message}
-            </ThemedText>
-            {toast.action && (
-              <Button label={toast.action.label} variant="plain" isCompact onPress={runAction} />
-            )}
-          </FloatingPanel>
-        </ColorSchemeContext>
-      )}
-    </View>
-  );
-  if (Platform.OS !== 'ios' || !toast) return region;
-  return (
-    <FullWindowOverlay key={toast.id} unstable_accessibilityContainerViewIsModal={false}>
-      {region}
-    </FullWindowOverlay>
-  );
+  return <ToastRegion />;
 }
-
-const styles = StyleSheet.create({
-  region: {
-    position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  toast: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: RADIUS.button,
-    backgroundColor: COLORS.dark.control,
-  },
-  passThrough: { pointerEvents: 'none' },
-  message: { flexShrink: 1, maxWidth: 440, paddingHorizontal: SPACING.md, paddingVertical: 12 },
-});
