@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { ChatErrorCode } from '@/core/chat/error-codes';
+import { runWithTimeout } from '@/core/chat/run-with-timeout';
 import type { SharedVideoStore } from '@/core/chat/shared-video-store';
 import { formatStoragePath } from '@/core/chat/storage-path';
 import { AppError, throwIfAborted } from '@/core/errors';
@@ -68,7 +69,8 @@ export function createFakeSharedVideoStore(
   return {
     controls,
     getPlayableUrl,
-    download: async (storagePath) => fileTransfer.downloadFile(await getPlayableUrl(storagePath)),
+    download: async (storagePath) =>
+      fileTransfer.downloadFile(await runWithTimeout(() => getPlayableUrl(storagePath))),
     deleteVideo: async (storagePath) => void (await sendRequest('DELETE', storagePath)),
 
     async upload(localUri, chatId, onProgress, { senderId, copyId, signal }) {

@@ -18,7 +18,10 @@ export interface SharedVideoStore {
   ): Promise<{ storagePath: string }>;
   /** Returns a short-lived URL that needs no headers. Rejects with `videoNotFound` or `notMember`. */
   getPlayableUrl(storagePath: string): Promise<string>;
-  /** Returns the local URI of a temporary copy. Rejects with `videoNotFound` or `notMember`. */
+  /**
+   * Returns the local URI of a temporary copy. Rejects with `videoNotFound` or `notMember`.
+   * The app sets no timeout on this call, so the store must reject when the transfer stalls.
+   */
   download(storagePath: string): Promise<string>;
   /** For the sender, or for the last member to leave. Resolves also when the file does not exist. */
   deleteVideo(storagePath: string): Promise<void>;

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -56,8 +56,8 @@ export function PlayerModal({ copy, onClose }: PlayerModalProps): ReactElement {
           onRetry={() => setAttemptIndex(attemptIndex + 1)}
         />
       </Screen>
-      {/* The modal covers the app's own toasts. */}
-      <ToastHost />
+      {/* Except on iOS, a modal covers the app's own toasts. */}
+      {Platform.OS !== 'ios' && <ToastHost />}
     </ModalLayer>
   );
 }
