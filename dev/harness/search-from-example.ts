@@ -1,5 +1,6 @@
 import { createProject } from '@/core/project/create-project';
 import type { SubjectRecognizer } from '@/core/recognition/types';
+import { createMatchCollector } from '@/core/search/match-collector';
 import { searchLibraryBySubject, type SearchMatch } from '@/core/search/search-library-by-subject';
 
 import { chooseSubject, type SubjectCase } from './recognize-cases';
@@ -16,11 +17,12 @@ export async function searchFromExample(
   const assets = libraryAssetIds
     .filter((id) => !assetIds.includes(id))
     .map((id) => ({ id, captureTimeMs: null }));
-  const matches: SearchMatch[] = [];
+  const collectMatch = createMatchCollector();
+  let matches: SearchMatch[] = [];
   await searchLibraryBySubject(recognizer, { ...project, subjectType: type }, assets, {
     signal: new AbortController().signal,
     onOutcome(outcome) {
-      if (typeof outcome !== 'string') matches.push(outcome);
+      if (typeof outcome !== 'string') matches = collectMatch(outcome);
     },
   });
   return matches;

@@ -20,6 +20,10 @@ export function getMedian(values: ArrayLike<number>): number {
   return getQuantile(values, 0.5);
 }
 
+export function getMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
 export function computeSigmoid(value: number): number {
   return 1 / (1 + Math.exp(-value));
 }

@@ -46,6 +46,7 @@ async function launchApp(assetIds, getCandidates, keyValueStore = createMemoryKe
         placeName: null,
       })),
     ));
+  await projects.loadProject(projectId);
   await runBackgroundWork();
   const getPhotos = () => stores.projects.getState().projects[projectId]?.photos;
   return {
@@ -186,11 +187,33 @@ describe('after a restart', () => {
     const storage = createMemoryKeyValueStore();
     for (let launchIndex = 0; launchIndex < 2; launchIndex++) {
       const { stores } = await launchApp(assetIds, stallAfterFirstPhoto, storage);
-      stores.recognition.getState().recognizer.clearInProgressMarks();
+      stores.recognition.getState().handleForegroundChange(false);
     }
     const app = await launchApp(assetIds, () => [SUBJECT], storage);
     expect(app.getStatuses()).toEqual(['auto', 'auto', 'auto']);
   });
+});
+
+it('tries an unavailable photo again at the next launch and in the foreground, but not a damaged one', async () => {
+  const storage = createMemoryKeyValueStore();
+  const errorCodes = { b: 'photoUnavailable', c: 'photoUnavailable', d: 'photoUnreadable' };
+  const launchWithErrors = () =>
+    launchApp(
+      ['a', 'b', 'c', 'd'],
+      ({ assetId }) => {
+        if (errorCodes[assetId]) throw new AppError(errorCodes[assetId], 'injected failure');
+        return [SUBJECT];
+      },
+      storage,
+    );
+  expect((await launchWithErrors()).getStatuses()).toEqual(['auto', 'failed', 'failed', 'failed']);
+  Object.assign(errorCodes, { b: null, d: null });
+  const app = await launchWithErrors();
+  expect(app.getStatuses()).toEqual(['auto', 'auto', 'failed', 'failed']);
+  errorCodes.c = null;
+  app.stores.recognition.getState().handleForegroundChange(true);
+  await runBackgroundWork();
+  expect(app.getStatuses()).toEqual(['auto', 'auto', 'auto', 'failed']);
 });
 
 it('keeps photos pending after a model error, until a retry succeeds', async () => {

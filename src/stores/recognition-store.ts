@@ -4,25 +4,28 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { getSubjectKey } from '@/core/project/alignment-edits';
 import type { Project } from '@/core/project/schema';
-import { guardAgainstCrashes, type GuardedRecognizer } from '@/core/recognition/queue/crash-guard';
+import { guardAgainstCrashes } from '@/core/recognition/queue/crash-guard';
 import {
   createRecognitionQueue,
   type RecognitionProgress,
   type RecognitionQueue,
 } from '@/core/recognition/queue/recognition-queue';
+import type { SubjectRecognizer } from '@/core/recognition/types';
 import { createStoredValue } from '@/db/stored-value';
 import type { Services } from '@/services/services';
 
 import type { ProjectState, ProjectStore } from './project-store';
+import { trackUnavailablePhotos } from './unavailable-photos';
 
 export interface RecognitionState {
   /** A project has no entry while none of its photos is being recognised. */
   readonly progressByProjectId: Readonly<Record<string, RecognitionProgress>>;
-  /** True when a model failed to load. Photos stay pending until `retryRecognition`. */
+  /** True when recognition cannot run, usually for a missing model. Photos then stay pending. */
   readonly hasModelError: boolean;
   /** The recognizer for long runs, which skips photos that crash the app. */
-  readonly recognizer: GuardedRecognizer;
+  readonly recognizer: SubjectRecognizer;
   retryRecognition(): void;
+  handleForegroundChange(isForeground: boolean): void;
   /** Defers results for the photo until the returned function is called. */
   holdPhoto(projectId: string, photoId: string): () => void;
 }
@@ -42,6 +45,7 @@ export function createRecognitionStore(
     z.record(z.string(), z.int()),
   );
   const recognizer = guardAgainstCrashes(subjectRecognizer, crashCounts);
+  const unavailablePhotos = trackUnavailablePhotos(keyValueStore, projectStore);
   const queues = new Map<string, RecognitionQueue>();
   const stoppedProjectIds = new Set<string>();
   const holds = new Set<{ projectId: string; photoId: string }>();
@@ -54,6 +58,10 @@ export function createRecognitionStore(
       stoppedProjectIds.clear();
       set({ hasModelError: false });
       for (const queue of queues.values()) queue.resume();
+    },
+    handleForegroundChange(isForeground) {
+      if (!isForeground) recognizer.clearInProgressMarks();
+      else for (const projectId of queues.keys()) void unavailablePhotos.requeuePhotos(projectId);
     },
     holdPhoto(projectId, photoId) {
       const hold = { projectId, photoId };
@@ -78,8 +86,10 @@ export function createRecognitionStore(
       recognizer,
       isPhotoHeld: (photoId) =>
         [...holds].some((hold) => hold.projectId === project.id && hold.photoId === photoId),
-      onResults: (subjectKey, results) =>
-        projectStore.getState().applyRecognitionResults(project.id, subjectKey, results),
+      onResults(subjectKey, results) {
+        projectStore.getState().applyRecognitionResults(project.id, subjectKey, results);
+        void unavailablePhotos.recordResults(results);
+      },
       onProgress: (progress) => setProgress(project.id, progress),
       onError(error) {
         console.warn(`recognition stopped for project ${project.id}`, error);
@@ -88,6 +98,7 @@ export function createRecognitionStore(
       },
     });
     queues.set(project.id, queue);
+    void unavailablePhotos.requeuePhotos(project.id);
     return queue;
   }
 

@@ -99,4 +99,6 @@ export interface RecognitionResult {
   readonly anchors: Anchors | null;
   /** Null when the photo could not be decoded. */
   readonly photoSize: Size | null;
+  /** True when the photo failed with `photoUnavailable`, so a later attempt can succeed. */
+  readonly isPhotoUnavailable?: boolean;
 }

@@ -1,6 +1,8 @@
 import { throwIfAborted } from '../errors';
 import type { Anchors, Size } from '../geometry/types';
 import { areAnchorsValid } from '../project/alignment-edits';
+import type { FaceIdentity } from '../recognition/person/face-reranker';
+import { getSubjectDistance } from '../recognition/person/match-person';
 import { createPhotoDetector, type RecognizableProject } from '../recognition/queue/photo-detector';
 import { processInOrder } from '../recognition/queue/process-in-order';
 import { createReferenceIndex, getCaptureTimes } from '../recognition/queue/reference-index';
@@ -17,7 +19,9 @@ export interface SearchMatch {
   readonly photoSize: Size;
   readonly anchors: Anchors;
   readonly confidence: number;
-  /** False for a match that is listed apart. */
+  /** Present for a person. */
+  readonly face?: FaceIdentity;
+  /** False for a match that is listed apart. `createMatchCollector` revises it for people. */
   readonly isCertain: boolean;
   readonly hasReliableAnchors: boolean;
 }
@@ -30,17 +34,9 @@ interface SearchOptions {
   onOutcome(outcome: SearchOutcome, asset: SearchAsset): void;
 }
 
-/**
- * A library holds far more strangers than a selection does, so a certain person needs more than an
- * `auto` one. Appearance does not identify a pet, so no pet is certain.
- */
-const MIN_CONFIDENCES = {
-  person: { listed: 0.52, certain: 0.7 },
-  pet: { listed: 0.3, certain: Infinity },
-  text: { listed: 0.3, certain: CONFIDENCE_THRESHOLD },
-} as const;
+const MIN_LISTED_CONFIDENCES = { person: 0.52, pet: 0.3, text: 0.3 } as const;
 
-/** Looks for the subject of `project` in `assets`. Rejects with `aborted` or `modelUnavailable`. */
+/** Looks for the subject of `project` in `assets`. Rejects as `createPhotoDetector` describes. */
 export async function searchLibraryBySubject(
   recognizer: SubjectRecognizer,
   project: RecognizableProject,
@@ -51,7 +47,7 @@ export async function searchLibraryBySubject(
   // Matches add no references: one wrong match would bring in the rest of that person's photos.
   const referenceIndex = createReferenceIndex(project, detectPhoto);
   const { originTimeMs } = getCaptureTimes(project);
-  const minConfidences = MIN_CONFIDENCES[project.subjectType];
+  const { subjectType } = project;
 
   async function matchAsset(
     asset: SearchAsset,
@@ -60,23 +56,25 @@ export async function searchLibraryBySubject(
     if (candidates.length === 0) return 'noMatch';
     const references = await referenceIndex.getReferences(asset.captureTimeMs ?? originTimeMs);
     const subjectSpecies = references.flatMap(({ species }) => species ?? []);
-    const match = SUBJECT_MATCHERS[project.subjectType](
+    const match = SUBJECT_MATCHERS[subjectType](
       candidates.filter(
         ({ species }) =>
           !species || subjectSpecies.length === 0 || subjectSpecies.includes(species),
       ),
       references,
     );
-    const isListed = match && match.confidence >= minConfidences.listed;
+    const isListed = match && match.confidence >= MIN_LISTED_CONFIDENCES[subjectType];
     if (!isListed || !areAnchorsValid(match.candidate.anchors, photoSize)) return 'noMatch';
     const { candidate, confidence } = match;
-    const isIdentityKnown = project.subjectType === 'text' || references.length > 0;
+    const embedding = subjectType === 'person' ? candidate.embedding : undefined;
     return {
       asset,
       photoSize,
       confidence,
       anchors: candidate.anchors,
-      isCertain: isIdentityKnown && confidence >= minConfidences.certain,
+      face: embedding && { embedding, subjectDistance: getSubjectDistance(embedding, references) },
+      // Appearance ranks pets, but does not identify one.
+      isCertain: subjectType !== 'pet' && confidence >= CONFIDENCE_THRESHOLD,
       hasReliableAnchors: candidate.confidence >= CONFIDENCE_THRESHOLD,
     };
   }

@@ -45,10 +45,10 @@ export function ResultsView({ project, search, onChangeScope }: ResultsViewProps
   const selection = useMatchSelection(Math.max(0, photoLimit - project.photos.length), () =>
     setIsLimitShown(true),
   );
-  const selectedCount = selection.selectedMatches.size;
+  const selectedMatches = matches.filter(selection.isSelected);
+  const selectedCount = selectedMatches.length;
 
   async function addSelection(): Promise<void> {
-    const selectedMatches = [...selection.selectedMatches];
     const assets = selectedMatches
       .map(({ asset }) => asset)
       .sort((first, second) => getSortTimeMs(first) - getSortTimeMs(second));

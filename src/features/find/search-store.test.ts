@@ -79,6 +79,19 @@ it.each([
   },
 );
 
+it('withdraws the certainty of a face whose nearest matches are far from the subject', async () => {
+  async function getCertainties(distances) {
+    const search = createSearch({
+      photoLibrary: createMemoryPhotoLibrary(distances.length),
+      getCandidates: ({ assetId }) => [createFaceCandidate(0.25, [1, distances[assetId.at(-1)]])],
+    });
+    return (await search.runAction('resumeSearch')).matches.map(([, isCertain]) => isCertain);
+  }
+  expect(await getCertainties([0, 0.31])).toEqual([true]);
+  expect(await getCertainties([0, 0.37, 0.36, 0.31])).toEqual([false, false, false]);
+  expect(await getCertainties([0, 0.2, 0.25, 0.35])).toEqual([true, true, true]);
+});
+
 it('searches every page of the library, except the photos of the project', async () => {
   const search = createSearch({
     photoLibrary: createMemoryPhotoLibrary(1001),

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { AppError } from '@/core/errors';
 import type { RecognizableProject } from '@/core/recognition/queue/photo-detector';
 import type { SubjectRecognizer } from '@/core/recognition/types';
+import { createMatchCollector } from '@/core/search/match-collector';
 import {
   type SearchAsset,
   searchLibraryBySubject,
@@ -39,6 +40,7 @@ export function createSearchStore(
   project: RecognizableProject,
   scope: SearchScope,
 ): SearchStore {
+  const collectMatch = createMatchCollector();
   const remoteAssetIds = new Set<string>();
   let skippedRemoteAssets: SearchAsset[] = [];
   let assets: SearchAsset[] | null = null;
@@ -70,7 +72,7 @@ export function createSearchStore(
         searchedCount: searchedCount + 1,
         unreadableCount: unreadableCount + (outcome === 'unreadable' && !isRemote ? 1 : 0),
         remoteCount: skippedRemoteAssets.length,
-        matches: typeof outcome === 'string' ? matches : [...matches, outcome],
+        matches: typeof outcome === 'string' ? matches : collectMatch(outcome),
       }));
     }
 

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import type { SearchMatch } from '@/core/search/search-library-by-subject';
 
 export interface MatchSelection {
-  readonly selectedMatches: ReadonlySet<SearchMatch>;
   readonly isAtLimit: boolean;
   isSelected(match: SearchMatch): boolean;
   /** Selects `matches` in order, as far as the limit allows. */
@@ -12,20 +11,19 @@ export interface MatchSelection {
 }
 
 export function useMatchSelection(maxCount: number, onLimitExceeded: () => void): MatchSelection {
-  const [selectedMatches, setSelectedMatches] = useState<ReadonlySet<SearchMatch>>(new Set());
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   return {
-    selectedMatches,
-    isAtLimit: selectedMatches.size >= maxCount,
-    isSelected: (match) => selectedMatches.has(match),
+    isAtLimit: selectedIds.size >= maxCount,
+    isSelected: ({ asset }) => selectedIds.has(asset.id),
     selectMatches(matches) {
-      const requestedMatches = [...new Set([...selectedMatches, ...matches])];
-      if (requestedMatches.length > maxCount) onLimitExceeded();
-      setSelectedMatches(new Set(requestedMatches.slice(0, maxCount)));
+      const requestedIds = [...new Set([...selectedIds, ...matches.map(({ asset }) => asset.id)])];
+      if (requestedIds.length > maxCount) onLimitExceeded();
+      setSelectedIds(new Set(requestedIds.slice(0, maxCount)));
     },
     deselectMatches(matches) {
-      const remainingMatches = new Set(selectedMatches);
-      for (const match of matches) remainingMatches.delete(match);
-      setSelectedMatches(remainingMatches);
+      const remainingIds = new Set(selectedIds);
+      for (const { asset } of matches) remainingIds.delete(asset.id);
+      setSelectedIds(remainingIds);
     },
   };
 }

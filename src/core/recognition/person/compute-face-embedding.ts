@@ -1,4 +1,5 @@
 import type { Point } from '../../geometry/types';
+import { getMean } from '../../math';
 import type { RasterImage } from '../../scene/rasterizer';
 import { type CropRegion, renderCrop } from '../crop';
 import { getOutput } from '../model-output';
@@ -18,9 +19,7 @@ const TEMPLATE: readonly Point[] = [
 ];
 
 function getCentroid(points: readonly Point[]): Point {
-  const getMean = (axis: 0 | 1): number =>
-    points.reduce((sum, point) => sum + point[axis], 0) / points.length;
-  return [getMean(0), getMean(1)];
+  return [getMean(points.map(([x]) => x)), getMean(points.map(([, y]) => y))];
 }
 
 /** Fits the similarity transform from TEMPLATE to `landmarks` by least squares. */

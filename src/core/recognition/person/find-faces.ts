@@ -12,7 +12,8 @@ const MIN_PRESENCE = 0.5;
 const MAX_FACE_COUNT = 40;
 /** Beside a face of this share of the long side, a face too small for one pass is a bystander. */
 const PORTRAIT_FACE_FRACTION = 0.15;
-const COARSE_TILE_FRACTION = 0.45;
+/** The smallest share at which 2 x 2 tiles cover a photo. */
+const COARSE_TILE_FRACTION = 0.58;
 const FINE_TILE_FRACTION = 0.22;
 /** A smaller tile is enlarged for the detector, which adds no detail. */
 const MIN_TILE_SIZE_PX = 160;

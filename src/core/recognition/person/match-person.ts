@@ -1,8 +1,8 @@
-import { clampNumber } from '../../math';
+import { clampNumber, getMean } from '../../math';
 import { CONFIDENCE_THRESHOLD, type SubjectMatcher, type SubjectReference } from '../types';
 
 /** Between unit embeddings. dlib's usual limit is about 0.43 on this scale, and accepts relatives. */
-const MAX_DISTANCE = 0.38;
+export const MAX_DISTANCE = 0.38;
 const MIN_MARGIN = 0.035;
 const CONFIDENCE_PER_DISTANCE = 2;
 const NEIGHBOR_COUNT = 3;
@@ -22,7 +22,7 @@ export function getEmbeddingDistance(first?: Float32Array, second?: Float32Array
   return Number.isNaN(squaredDistance) ? Infinity : Math.sqrt(squaredDistance);
 }
 
-function getSubjectDistance(
+export function getSubjectDistance(
   embedding: Float32Array | undefined,
   references: readonly SubjectReference[],
 ): number {
@@ -32,8 +32,7 @@ function getSubjectDistance(
     .sort((first, second) => first - second)
     .slice(0, NEIGHBOR_COUNT);
   if (distances[0] === undefined) return Infinity;
-  const meanDistance = distances.reduce((sum, distance) => sum + distance) / distances.length;
-  return Math.min(meanDistance, distances[0] + SINGLE_REFERENCE_PENALTY);
+  return Math.min(getMean(distances), distances[0] + SINGLE_REFERENCE_PENALTY);
 }
 
 /** Returns the distance to the nearest of the people who were seen beside the subject. */

@@ -16,11 +16,12 @@ export function isRecognizable(project: Project): project is RecognizableProject
   return project.subjectType !== 'custom';
 }
 
-/** The detector rejects only with the codes that concern every photo: `aborted`, `modelUnavailable`. */
+/** Only errors that concern every photo reject: `aborted`, `modelUnavailable`, `storageFull`. */
 export function createPhotoDetector(
   recognizer: SubjectRecognizer,
   { subjectType, subjectText }: Pick<DetectionRequest, 'subjectType' | 'subjectText'>,
   signal: AbortSignal,
+  onPhotoUnavailable?: (assetId: string) => void,
 ): PhotoDetector {
   return async (assetId, effort) => {
     for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
@@ -34,7 +35,8 @@ export function createPhotoDetector(
       } catch (error) {
         throwIfAborted(signal);
         const code = getErrorCode(error);
-        if (code === 'modelUnavailable') throw error;
+        if (code === 'modelUnavailable' || code === 'storageFull') throw error;
+        if (code === 'photoUnavailable') onPhotoUnavailable?.(assetId);
         if (code?.startsWith('photo')) return null;
         console.warn(`detection failed for assetId ${assetId}`, error);
       }

@@ -45,7 +45,7 @@ function matchChosenPhoto(
 /**
  * Reports one result for each of `photoIds`. Photos are matched in capture order, outward from the
  * chosen one, and each accepted match becomes a reference for its neighbours: that follows a
- * subject whose looks change. Rejects with `aborted` or `modelUnavailable`.
+ * subject whose looks change. Rejects as `createPhotoDetector` describes.
  */
 export async function recognizePhotos(
   recognizer: SubjectRecognizer,
@@ -54,7 +54,10 @@ export async function recognizePhotos(
   { signal, onResult }: RecognitionOptions,
 ): Promise<void> {
   const { subjectType, subjectRef } = project;
-  const detectPhoto = createPhotoDetector(recognizer, project, signal);
+  const unavailableAssetIds = new Set<string>();
+  const detectPhoto = createPhotoDetector(recognizer, project, signal, (assetId) =>
+    unavailableAssetIds.add(assetId),
+  );
   const referenceIndex = createReferenceIndex(project, detectPhoto, photoIds);
   const prefetchCount = 2 * recognizer.concurrency;
 
@@ -80,6 +83,7 @@ export async function recognizePhotos(
       alignStatus,
       anchors: match?.candidate.anchors ?? null,
       photoSize: detection?.photoSize ?? null,
+      isPhotoUnavailable: unavailableAssetIds.has(task.assetId),
     });
   }
 
