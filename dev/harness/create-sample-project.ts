@@ -1,16 +1,14 @@
-import { saveManualAnchors } from '@/core/project/alignment-edits';
 import type { ProjectSettings } from '@/core/project/create-project';
 import type { Services } from '@/services/services';
 import type { Stores } from '@/stores/create-stores';
-import { readPhotoInputs } from '@/stores/photo-metadata';
 
 import {
   getSamplePhotos,
   SAMPLE_ALBUM_TITLES,
   type SampleAlbumId,
 } from '../samples/sample-manifest';
+import { createAlignedProject } from './create-aligned-project';
 
-const METADATA_TIMEOUT_MS = 60_000;
 const SUBJECTS = {
   person: { subjectType: 'person' },
   pet: { subjectType: 'pet' },
@@ -29,7 +27,7 @@ export interface SampleProjectOptions {
 
 /** Returns the id of a saved project with no undo step. */
 export async function createSampleProject(
-  { services, stores }: { services: Services; stores: Stores },
+  context: { services: Services; stores: Stores },
   {
     album = 'person',
     photoCount = 5,
@@ -41,26 +39,12 @@ export async function createSampleProject(
   const albumPhotos = getSamplePhotos(album);
   const samples =
     photoIndices?.flatMap((index) => albumPhotos[index] ?? []) ?? albumPhotos.slice(0, photoCount);
-  const assets = samples.map(({ id }) => ({ id, captureTimeMs: null }));
-  const projectSettings = { name: SAMPLE_ALBUM_TITLES[album], ...SUBJECTS[album], ...settings };
-  const projects = stores.projects.getState();
-  const project = await projects.createProject(
-    // Recognition does not start on a `custom` project.
-    alignment === 'manual' ? { ...projectSettings, subjectType: 'custom' } : projectSettings,
-    await readPhotoInputs(services, assets, METADATA_TIMEOUT_MS),
+  return createAlignedProject(
+    context,
+    samples.map(({ id, anchors }) => ({
+      assetId: id,
+      anchors: alignment === 'manual' ? anchors : null,
+    })),
+    { name: SAMPLE_ALBUM_TITLES[album], ...SUBJECTS[album], ...settings },
   );
-  if (project === 'photoLimit') throw new RangeError(`the tier refuses ${samples.length} photos`);
-  if (alignment === 'manual') {
-    projects.applyBackgroundEdit(project.id, (created) =>
-      created.photos.reduce(
-        (edited, { id }, index) => {
-          const anchors = samples[index]?.anchors;
-          return anchors ? saveManualAnchors(edited, id, anchors) : edited;
-        },
-        { ...created, subjectType: projectSettings.subjectType },
-      ),
-    );
-    await projects.flushSaves();
-  }
-  return project.id;
 }

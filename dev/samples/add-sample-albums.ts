@@ -23,8 +23,18 @@ export function addSampleAlbums(
   loadCatalog: () => Promise<ReadonlyMap<string, SampleAsset>>,
   getThumbnailUri: (sample: SampleAsset) => Promise<string>,
 ): PhotoLibrary {
+  const { importer } = library;
+  async function omitSamples(assetIds: readonly string[]): Promise<string[]> {
+    const catalog = await loadCatalog();
+    return assetIds.filter((assetId) => !catalog.has(assetId));
+  }
+
   return {
     ...library,
+    importer: importer && {
+      ...importer,
+      removeAssets: async (assetIds) => importer.removeAssets(await omitSamples(assetIds)),
+    },
     async listAlbums() {
       const albums = new Map<string, Album>();
       for (const sample of (await loadCatalog()).values()) {
@@ -58,8 +68,7 @@ export function addSampleAlbums(
     getMetadata: async (assetId) =>
       (await loadCatalog()).get(assetId)?.metadata ?? library.getMetadata(assetId),
     async getAvailability(assetIds) {
-      const catalog = await loadCatalog();
-      const ownIds = assetIds.filter((assetId) => !catalog.has(assetId));
+      const ownIds = await omitSamples(assetIds);
       const values = await library.getAvailability(ownIds);
       const valuesById = new Map(ownIds.map((assetId, index) => [assetId, values[index]]));
       return assetIds.map((assetId) => valuesById.get(assetId) ?? 'available');

@@ -28,7 +28,7 @@ interface ScopeViewProps {
 
 export function ScopeView({ project, scope, onChange, onSearch }: ScopeViewProps): ReactElement {
   const { colors } = useTheme();
-  const { value: permission, refreshValue: refreshPermission } = usePhotoPermission();
+  const { value: permission, reload: refreshPermission } = usePhotoPermission();
   const examples = project.photos
     .filter(({ alignStatus }) => alignStatus === 'auto' || alignStatus === 'manual')
     .slice(0, EXAMPLE_COUNT);

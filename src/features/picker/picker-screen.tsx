@@ -15,7 +15,7 @@ import { LibraryFailure } from './library-failure';
 import { PhotoPicker } from './photo-picker';
 
 function PermissionGate({ project }: { readonly project: Project | null }): ReactElement {
-  const { value: permission, hasFailed, refreshValue } = usePhotoPermission();
+  const { value: permission, hasFailed, reload } = usePhotoPermission();
   const isSelectionLoaded = useStore(useStores().selection, (state) => state.isLoaded);
   const needsPermission = permission === 'undetermined' || permission === 'denied';
 
@@ -28,9 +28,8 @@ function PermissionGate({ project }: { readonly project: Project | null }): Reac
       header={
         <ScreenHeader title="Photos" fallbackHref={project ? `/project/${project.id}` : '/'} />
       }>
-      {needsPermission && <PhotoPermissionPrompt permission={permission} onChange={refreshValue} />}
-      {!needsPermission &&
-        (hasFailed ? <LibraryFailure onRetry={refreshValue} /> : <LoadingState />)}
+      {needsPermission && <PhotoPermissionPrompt permission={permission} onChange={reload} />}
+      {!needsPermission && (hasFailed ? <LibraryFailure onRetry={reload} /> : <LoadingState />)}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useShowToast } from '@/hooks/use-show-toast';
 import type { ImportResult, LibraryAsset } from '@/services/photo-library';
 import { useServices } from '@/services/services-context';
 import { describeError } from '@/utils/describe-error';
+import { formatCount } from '@/utils/format';
 
 const PROGRESS_STEP_COUNT = 200;
 
@@ -53,7 +54,11 @@ export function usePhotoImport(onImport: (assets: readonly LibraryAsset[]) => vo
       .then((result) => {
         if (controllerRef.current !== controller) return;
         if (result.failures.length > 0) setFailedResult(result);
-        if (result.assets.length > 0) onImport(result.assets);
+        if (result.assets.length === 0) return;
+        showToast(
+          `Added ${formatCount(new Set(result.assets.map(({ id }) => id)).size, 'photo')}.`,
+        );
+        onImport(result.assets);
       })
       .catch((error: unknown) => showToast(describeError(error)))
       .finally(() => {

@@ -1,4 +1,4 @@
-import { Redirect, router, useNavigation } from 'expo-router';
+import { Redirect, router, useNavigation, useNavigationContainerRef } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 
 import { useNavigate } from '@/hooks/use-navigate';
@@ -18,6 +18,7 @@ export function NewProjectSubject(): ReactElement {
   const services = useServices();
   const { projects, selection } = useStores();
   const navigation = useNavigation();
+  const navigationContainer = useNavigationContainerRef();
   const { push } = useNavigate();
   const showToast = useShowToast();
   // A copy, because the selection is reset while this screen is still on display.
@@ -34,7 +35,11 @@ export function NewProjectSubject(): ReactElement {
     // Back from the editor then leads to Projects.
     router.dismissTo('/');
     router.push(`/project/${project.id}`);
-    openManualReview(project, manualPhotoIndex);
+    // Review opens in a later task. Otherwise the browser's history gets no entry for the editor.
+    const unsubscribe = navigationContainer.addListener('state', () => {
+      unsubscribe();
+      setTimeout(() => openManualReview(project, manualPhotoIndex));
+    });
     selection.getState().resetSelection();
   }
 

@@ -1,4 +1,3 @@
-import { MAX_SUBJECT_TEXT_LENGTH } from '@/core/project/schema';
 import type { Candidate } from '@/core/recognition/types';
 
 import type { SubjectDraft } from './use-subject-draft';
@@ -10,8 +9,7 @@ export const SUBJECT_OPTIONS = [
   { value: 'custom', label: 'Anything' },
 ] as const;
 
-export const TEXT_MESSAGES: Partial<Record<SubjectDraft['textStatus'], string>> = {
-  tooLong: `Use ${MAX_SUBJECT_TEXT_LENGTH} characters or fewer.`,
+export const TEXT_WARNINGS: Partial<Record<SubjectDraft['textStatus'], string>> = {
   symbolsOnly: 'Beatlock can’t find symbols on their own. You can place the markers yourself.',
   unreadableScript:
     'Beatlock reads Latin letters, digits and Chinese. For this word, you can place the markers yourself.',

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Banner } from '@/components/banner';
 import { Pill } from '@/components/pill';
 import { TextField } from '@/components/text-field';
 import { ThemedText } from '@/components/themed-text';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { MAX_SUBJECT_TEXT_LENGTH } from '@/core/project/schema';
 
-import { getCandidateLabel, TEXT_MESSAGES } from './subject-texts';
+import { getCandidateLabel, TEXT_WARNINGS } from './subject-texts';
 import type { SubjectDraft } from './use-subject-draft';
+
+const LENGTH_ERROR = `Use ${MAX_SUBJECT_TEXT_LENGTH} characters or fewer.`;
 
 interface WordFieldProps {
   readonly draft: SubjectDraft;
@@ -20,13 +24,14 @@ function getSuggestionCaption({ search, candidates }: SubjectDraft): string {
 }
 
 export function WordField({ draft, onSubmit }: WordFieldProps): ReactElement {
+  const warning = TEXT_WARNINGS[draft.textStatus];
   return (
     <View style={styles.container}>
       <TextField
         label="Word or brand name"
         placeholder="For example, Cafe"
         value={draft.typedText}
-        error={TEXT_MESSAGES[draft.textStatus]}
+        error={draft.textStatus === 'tooLong' ? LENGTH_ERROR : null}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -34,7 +39,8 @@ export function WordField({ draft, onSubmit }: WordFieldProps): ReactElement {
         onChangeText={draft.setTypedText}
         onSubmitEditing={onSubmit}
       />
-      {!draft.search.error && (
+      {warning && <Banner tone="warning" message={warning} />}
+      {!warning && !draft.search.error && (
         <ScrollView
           horizontal
           keyboardShouldPersistTaps="handled"
@@ -58,6 +64,6 @@ export function WordField({ draft, onSubmit }: WordFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.xs },
+  container: { gap: SPACING.sm },
   suggestions: { minHeight: MIN_TARGET_SIZE, alignItems: 'center', gap: SPACING.sm },
 });

@@ -9,10 +9,12 @@ import { readFileTags } from '@/core/photo/file-tags';
 import { MAX_PHOTO_PIXEL_COUNT } from '@/core/photo/metadata';
 import type { ImportFailure } from '@/services/photo-library';
 
-import { convertHeic } from './convert-heic';
+import { decodeHeic } from './decode-heic';
+import { decodeOrientedWebp, ORIENTATION_MATRICES } from './decode-webp';
 import type { StoredPhoto } from './photo-database';
 
 const MAX_FILE_BYTE_COUNT = 500_000_000;
+const HEIC_CONVERSION: ImageEncodeOptions = { type: 'image/jpeg', quality: 0.95 };
 
 export class ImportError extends Error {
   readonly reason: ImportFailure['reason'];
@@ -35,13 +37,18 @@ export async function readImageBytes(file: Blob): Promise<Uint8Array<ArrayBuffer
 /** Validates an image file, and returns it in a format that this browser decodes. */
 export async function preparePhoto(bytes: Uint8Array<ArrayBuffer>): Promise<StoredPhoto> {
   const format = detectImageFormat(bytes);
-  const { size, takenAt, gps, hasP3Profile } = readFileTags(bytes.buffer);
+  const { size, orientation, takenAt, gps, hasP3Profile } = readFileTags(bytes.buffer);
   if (size && size.width * size.height > MAX_PHOTO_PIXEL_COUNT) throw new ImportError('tooLarge');
   const createPhoto = (blob: Blob, { width, height }: Size): StoredPhoto => ({
     blob,
     metadata: { width, height, takenAt, gps },
   });
 
+  const orientationMatrix = ORIENTATION_MATRICES[orientation];
+  if (format === 'webp' && orientationMatrix) {
+    const canvas = await decodeOrientedWebp(bytes, orientationMatrix);
+    return createPhoto(await canvas.convertToBlob({ type: 'image/png' }), canvas);
+  }
   const original = new Blob([bytes], { type: `image/${format}` });
   if (format === 'jpeg' && size && isWellFormedJpeg(bytes)) return createPhoto(original, size);
   try {
@@ -53,7 +60,7 @@ export async function preparePhoto(bytes: Uint8Array<ArrayBuffer>): Promise<Stor
     // Only Safari decodes HEIC. Elsewhere a decode takes seconds, so it is done once, here.
     if (format !== 'heic') throw error;
     const colorSpace = hasP3Profile || hasP3Primaries(bytes) ? 'display-p3' : 'srgb';
-    const converted = await convertHeic(original, colorSpace);
-    return createPhoto(converted.blob, converted.size);
+    const canvas = await decodeHeic(original, colorSpace);
+    return createPhoto(await canvas.convertToBlob(HEIC_CONVERSION), canvas);
   }
 }

@@ -1,10 +1,7 @@
 import type { heicTo } from 'heic-to';
 
-import type { Size } from '@/core/geometry/types';
-
 import { copyToCanvas } from './copy-to-canvas';
 
-const JPEG_QUALITY = 0.95;
 /** heic-to is LGPL and 3 MB, so it is a separate file that loads with the first HEIC photo. */
 const DECODER_PATH = '/generated/heic-to.js';
 
@@ -16,11 +13,11 @@ function loadDecoder(): typeof heicTo {
   return self.HeicTo;
 }
 
-/** Converts HEIC to an upright sRGB JPEG of the same size. Runs in a worker only. */
-export async function convertHeic(
+/** Decodes HEIC to upright sRGB pixels. Runs in a worker only. */
+export async function decodeHeic(
   blob: Blob,
   colorSpace: PredefinedColorSpace,
-): Promise<{ blob: Blob; size: Size }> {
+): Promise<OffscreenCanvas> {
   const bitmap = await loadDecoder()({ blob, type: 'bitmap' });
   const { width, height } = bitmap;
   try {
@@ -30,8 +27,7 @@ export async function convertHeic(
       const { data } = context.getImageData(0, 0, width, height);
       context.putImageData(new ImageData(data, width, height, { colorSpace }), 0, 0);
     }
-    const jpeg = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
-    return { blob: jpeg, size: { width, height } };
+    return context.canvas;
   } finally {
     bitmap.close();
   }
