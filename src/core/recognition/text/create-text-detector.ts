@@ -11,7 +11,8 @@ import type { Word } from './types';
 import { validateSubjectText } from './validate-subject-text';
 
 const IMAGE_SIZE = 2048;
-const THUMBNAIL_SIZE = 416;
+/** On a smaller thumbnail the detector misses many distant signs. */
+const THUMBNAIL_SIZE = 704;
 
 /** The anchors are the midpoints of the left and right edges of the word's oriented box. */
 function createCandidate({ region, text, confidence }: Word, imageSize: Size): Candidate {
