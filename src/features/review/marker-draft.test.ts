@@ -67,17 +67,20 @@ describe('a marker draft', () => {
   const [x, y] = getMarkerPosition(draft, 1);
 
   it('drags a marker from beside it without a jump', () => {
-    const dragged = dragMarker(beginTouch(draft, [x + 10, y + 30], context), [x + 15, y + 30]);
+    const dragged = dragMarker(beginTouch(draft, [x + 10, y + 30], context), [x + 15, y + 30], 5);
     expectSamePoint(getMarkerPosition(dragged, 1), [x + 5, y]);
     expect(dragged.anchors[0]).toBe(ANCHORS[0]);
+    expect(dragged.isTapCancelled).toBe(true);
   });
 
   it('keeps a dragged marker on the photo', () => {
-    expect(dragMarker(beginTouch(draft, [x, y], context), [9000, 9000]).anchors[1]).toEqual([1, 1]);
+    expect(dragMarker(beginTouch(draft, [x, y], context), [9000, 9000], 9000).anchors[1]).toEqual([
+      1, 1,
+    ]);
   });
 
   it('cannot be saved with coincident markers', () => {
-    const dragged = dragMarker(beginTouch(draft, [x, y], context), getMarkerPosition(draft, 0));
+    const dragged = dragMarker(beginTouch(draft, [x, y], context), getMarkerPosition(draft, 0), 96);
     expect(canSaveDraft(dragged, context)).toBe(false);
   });
 

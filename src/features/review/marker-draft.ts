@@ -15,6 +15,7 @@ import {
 
 export const MARKER_RADIUS = 22;
 const GRAB_RADIUS = 40;
+const MIN_DRAG_DISTANCE = 2;
 const ZOOM_STEP = 1.5;
 /** A second tap this near the first one is a double tap, and places no marker. */
 const DOUBLE_TAP_RADIUS = 10;
@@ -34,8 +35,8 @@ export interface MarkerDraft {
   readonly isModified: boolean;
   /** While the active marker is held: its offset from the pointer. */
   readonly grabOffset: Point | null;
-  /** True from a pinch until the next touch begins. Lifting the fingers is then no tap. */
-  readonly hasPinched: boolean;
+  /** True once the current touch has pinched or dragged a marker. */
+  readonly isTapCancelled: boolean;
 }
 
 export function createDraft(context: ViewContext, anchors = context.photo.anchors): MarkerDraft {
@@ -47,7 +48,7 @@ export function createDraft(context: ViewContext, anchors = context.photo.anchor
     isModified: anchors !== context.photo.anchors,
     isPlacedByTaps: false,
     grabOffset: null,
-    hasPinched: false,
+    isTapCancelled: false,
   };
 }
 
@@ -91,21 +92,24 @@ function moveMarker(draft: MarkerDraft, index: MarkerIndex, point: Point): Marke
 /** A touch near a marker holds it without moving it, so a thumb need not cover the target. */
 export function beginTouch(draft: MarkerDraft, point: Point, context: ViewContext): MarkerDraft {
   const index = findMarker(draft, point, GRAB_RADIUS, getVisibleIndices(draft, context));
-  if (index === undefined) return { ...draft, hasPinched: false };
+  if (index === undefined) return { ...draft, isTapCancelled: false };
   const [x, y] = getMarkerPosition(draft, index);
   return {
     ...draft,
-    hasPinched: false,
+    isTapCancelled: false,
     activeIndex: index,
     grabOffset: [x - point[0], y - point[1]],
   };
 }
 
-export function dragMarker(draft: MarkerDraft, [x, y]: Point): MarkerDraft {
-  const { activeIndex, grabOffset } = draft;
-  return grabOffset
-    ? moveMarker(draft, activeIndex, [x + grabOffset[0], y + grabOffset[1]])
-    : draft;
+/** `distance` is how far the pointer is from where the touch began. */
+export function dragMarker(draft: MarkerDraft, [x, y]: Point, distance: number): MarkerDraft {
+  const { activeIndex, grabOffset, unplacedIndex, isTapCancelled } = draft;
+  if (!grabOffset) return draft;
+  return {
+    ...moveMarker(draft, activeIndex, [x + grabOffset[0], y + grabOffset[1]]),
+    isTapCancelled: isTapCancelled || (unplacedIndex === null && distance > MIN_DRAG_DISTANCE),
+  };
 }
 
 /** Default markers that were dragged count as placed, so a later tap only corrects one of them. */

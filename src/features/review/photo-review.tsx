@@ -57,16 +57,21 @@ export function PhotoReview({
   const [stageSize, setStageSize] = useState<Size>({ width: 1, height: 1 });
   const [isOverlayVisible, setIsOverlayVisible] = useState(false);
   const [unconfirmedExit, setUnconfirmedExit] = useState<(() => void) | null>(null);
-  const context = { photo, subjectType: project.subjectType, stageSize };
+  const { images, photoSize, error, retryLoading } = usePhotoImages(photo);
+  const context = {
+    photo: { ...photo, ...photoSize },
+    subjectType: project.subjectType,
+    stageSize,
+  };
   const editor = useMarkerEditor(project.id, context);
-  const { images, error, retryLoading } = usePhotoImages(photo);
+
   const candidates = useCandidates(project, photo);
   const previousPhoto = findPreviousPhoto(project, photo);
   const { draft } = editor;
   const canSave = images !== null && canSaveDraft(draft, context);
 
   function saveMarkers(exitPhoto = queue.finishPhoto): void {
-    editProject((current) => saveManualAnchors(current, photo.id, draft.anchors));
+    editProject((current) => saveManualAnchors(current, photo.id, draft.anchors, photoSize));
     playHaptic('success');
     exitPhoto();
   }

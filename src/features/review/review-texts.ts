@@ -11,29 +11,20 @@ interface SubjectTexts {
   readonly tapHints: readonly [first: string, second: string];
 }
 
-const PERSON_TEXTS: SubjectTexts = {
+const FACE_TEXTS: SubjectTexts = {
   markerLetters: ['L', 'R'],
   markerNames: ['Left marker', 'Right marker'],
   dragHint: 'Drag each marker onto an eye',
-  tapHints: [
-    'No face found. Tap the eye on the left, or drag the markers',
-    'Now tap the other eye',
-  ],
+  tapHints: ['Tap the eye on the left, or drag the markers', 'Now tap the other eye'],
 };
 
 export const SUBJECT_TEXTS: Record<SubjectType, SubjectTexts> = {
-  person: PERSON_TEXTS,
-  pet: {
-    ...PERSON_TEXTS,
-    tapHints: [
-      'No pet found. Tap the eye on the left, or drag the markers',
-      'Now tap the other eye',
-    ],
-  },
+  person: FACE_TEXTS,
+  pet: FACE_TEXTS,
   text: {
-    ...PERSON_TEXTS,
+    ...FACE_TEXTS,
     dragHint: 'Drag a marker to each end of the word',
-    tapHints: ['Word not found. Tap where it starts, or drag the markers', 'Now tap where it ends'],
+    tapHints: ['Tap where the word starts, or drag the markers', 'Now tap where it ends'],
   },
   custom: {
     markerLetters: ['1', '2'],

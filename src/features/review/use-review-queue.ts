@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Project, ProjectPhoto } from '@/core/project/schema';
+import { validateSubjectText } from '@/core/recognition/text/validate-subject-text';
 import { useAssetAvailability } from '@/hooks/use-asset-availability';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useStores } from '@/stores/stores-context';
@@ -19,6 +20,11 @@ export interface ReviewQueue {
   /** Drops the photos that no longer need a look, and opens the first one that does. */
   restartQueue(): void;
   closeReview(): void;
+}
+
+function isManualSubject({ subjectType, subjectText }: Project): boolean {
+  if (subjectType !== 'text') return subjectType === 'custom';
+  return validateSubjectText(subjectText ?? '').status !== 'readable';
 }
 
 /**
@@ -41,9 +47,8 @@ export function useReviewQueue(project: Project, requestedPhotoId?: string): Rev
     return alignStatus === 'needsReview' || alignStatus === 'failed';
   }
 
-  // With Anything, placing the markers of one photo always leads on to the next.
-  const isSinglePhoto =
-    requestedPhoto && (project.subjectType !== 'custom' || requestedPhoto.anchors);
+  // When no photo can be recognised, placing the markers of one leads on to the next.
+  const isSinglePhoto = requestedPhoto && (!isManualSubject(project) || requestedPhoto.anchors);
   const photos = [
     ...[...openedIds].flatMap((id) => photosById.get(id) ?? []),
     ...(isSinglePhoto ? [] : project.photos.filter(isQueued)),

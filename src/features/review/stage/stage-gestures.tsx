@@ -45,19 +45,19 @@ export function StageGestures({
       ...draft,
       view: zoomView(draft.view, factor, focus, context),
       grabOffset: null,
-      hasPinched: true,
+      isTapCancelled: true,
     }));
   }
 
   function handleTap(point: Point): void {
     function resolveTap(draft: MarkerDraft): MarkerDraft {
-      if (draft.hasPinched) return draft;
+      if (draft.isTapCancelled) return draft;
       const candidate = findCandidateAt(
         { candidates, photoSize: context.photo },
         getPhotoPoint(draft.view, point),
       );
       const isOnMarker = findMarker(draft, point, MARKER_RADIUS) !== undefined;
-      return candidate && !isOnMarker && draft.unplacedIndex !== 1
+      return candidate && !isOnMarker && draft.unplacedIndex === null
         ? createDraft(context, candidate.anchors)
         : applyTap(draft, point);
     }
@@ -71,10 +71,10 @@ export function StageGestures({
     .averageTouches(true)
     .minDistance(1)
     .onBegin(({ x, y }) => updateDraft((draft) => beginTouch(draft, [x, y], context)))
-    .onChange(({ x, y, changeX, changeY, numberOfPointers }) =>
+    .onChange(({ x, y, changeX, changeY, translationX, translationY, numberOfPointers }) =>
       updateDraft((draft) =>
         draft.grabOffset && numberOfPointers === 1
-          ? dragMarker(draft, [x, y])
+          ? dragMarker(draft, [x, y], Math.hypot(translationX, translationY))
           : { ...draft, grabOffset: null, view: panView(draft.view, [changeX, changeY], context) },
       ),
     )
