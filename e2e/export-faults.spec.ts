@@ -14,9 +14,9 @@ import { openApp } from './support/open-app';
 
 const SETTINGS = { resolution: 720 } as const;
 
-/** Runs `script` at the start of each encoding worker. */
-function patchEncoderWorkers(page: Page, script: () => void) {
-  return page.route('**/segment-encoder*.js', async (route) => {
+/** Runs `script` at the start of the encoder's worker. */
+function patchEncoderWorker(page: Page, script: () => void) {
+  return page.route('**/encoder-*.js', async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, body: `(${script})();${await response.text()}` });
   });
@@ -82,7 +82,7 @@ test('a full quota, a crashed worker and a reload each fail the job and leave no
   await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
   expect(await listVideoFiles(page)).toEqual([]);
 
-  await patchEncoderWorkers(page, () => {
+  await patchEncoderWorker(page, () => {
     throw new Error('injected crash');
   });
   expect(await startExport(page, projectId)).toMatchObject({
@@ -91,7 +91,7 @@ test('a full quota, a crashed worker and a reload each fail the job and leave no
   });
   expect(await listVideoFiles(page)).toEqual([]);
 
-  await patchEncoderWorkers(
+  await patchEncoderWorker(
     page,
     () => void (VideoEncoder.prototype.flush = () => new Promise(() => undefined)),
   );
@@ -119,7 +119,7 @@ test('an encoder without High profile whose packets cannot be reused still gives
   });
   expect(await startExport(page, projectId)).toMatchObject({ errorCode: 'encoderUnsupported' });
 
-  await patchEncoderWorkers(page, () => {
+  await patchEncoderWorker(page, () => {
     const { encode } = VideoEncoder.prototype;
     // Ignores requests for a key frame.
     VideoEncoder.prototype.encode = function (frame) {

@@ -3,6 +3,9 @@ import type { Page } from '@playwright/test';
 import type { ExportJob } from '@/core/export/job';
 import type { RequestedSettings } from '@/core/export/summary';
 
+/** A route that shows no photo, so that nothing is decoded before or during a timed export. */
+export const IDLE_ROUTE = '/settings';
+
 /** Exports a loaded project through the export store. Throws unless the job is `done`. */
 export async function exportProject(
   page: Page,

@@ -9,7 +9,7 @@ import { FRAME_RATES, RESOLUTIONS } from '@/core/export/types';
 import { projectSchema } from '@/core/project/schema';
 
 import { createProjectFromFiles } from './create-project-from-files';
-import { downloadVideo, exportProject } from './export-project';
+import { downloadVideo, exportProject, IDLE_ROUTE } from './export-project';
 import { runInBrowser } from './run-in-browser';
 
 const pointSchema = z.tuple([z.number(), z.number()]);
@@ -54,7 +54,7 @@ async function renderJob(): Promise<void> {
     const { job, exportMs } = await exportProject(page, projectId, settings);
     await downloadVideo(page, job, outputPath);
     console.log(JSON.stringify({ exportMs: Math.round(exportMs) }));
-  });
+  }, IDLE_ROUTE);
 }
 
 renderJob().catch((error: Error) => {

@@ -10,11 +10,12 @@ import { openApp } from './open-app';
 import { serveDirectory } from './serve-directory';
 
 /**
- * Opens the dev build with empty storage and calls `runTask` with its page.
+ * Opens `path` of the dev build with empty storage and calls `runTask` with its page.
  * The context is persistent because Playwright's default one keeps stored files in memory.
  */
 export async function runInBrowser<Result>(
   runTask: (page: Page) => Promise<Result>,
+  path = '/',
 ): Promise<Result> {
   const server = await serveDirectory(buildWebApp('dev'));
   const profileDirectory = mkdtempSync(join(tmpdir(), 'beatlock-profile-'));
@@ -27,7 +28,7 @@ export async function runInBrowser<Result>(
     try {
       const page = await context.newPage();
       page.on('pageerror', (error) => console.error(error));
-      await openApp(page);
+      await openApp(page, path);
       return await runTask(page);
     } finally {
       await context.close();

@@ -1,15 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AlignedStill } from '@/components/aligned-still';
 import { Button } from '@/components/button';
-import { Icon } from '@/components/icon';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { SelectableStill } from '@/components/selectable-still';
 import { ThemedText } from '@/components/themed-text';
-import { Touchable } from '@/components/touchable';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { FREE_PHOTO_LIMIT } from '@/core/entitlement/limits';
 import { formatCount } from '@/core/format-count';
 import { skipPhotos } from '@/core/project/photo-edits';
@@ -17,8 +15,6 @@ import { getPreviewPhotos } from '@/core/project/photos';
 import type { Project, ProjectPhoto } from '@/core/project/schema';
 import { useProjectEditor } from '@/hooks/use-project-editor';
 import { useShowToast } from '@/hooks/use-show-toast';
-import { useTheme } from '@/hooks/use-theme';
-import { playHaptic } from '@/utils/haptics';
 
 interface PhotoChooserProps {
   readonly project: Project;
@@ -29,7 +25,6 @@ interface PhotoChooserProps {
 
 /** Brings a project within the free limit by skipping photos, which is reversible. */
 export function PhotoChooser({ project, photos, onClose }: PhotoChooserProps): ReactElement {
-  const { colors } = useTheme();
   const showToast = useShowToast();
   const { editWithUndoToast } = useProjectEditor(project.id);
   const [selectedIds, setSelectedIds] = useState(() =>
@@ -37,7 +32,6 @@ export function PhotoChooser({ project, photos, onClose }: PhotoChooserProps): R
   );
 
   function togglePhoto(photoId: string): void {
-    playHaptic('selection');
     if (selectedIds.includes(photoId)) setSelectedIds(selectedIds.filter((id) => id !== photoId));
     else if (selectedIds.length < FREE_PHOTO_LIMIT) setSelectedIds([...selectedIds, photoId]);
     else showToast(`You have ${FREE_PHOTO_LIMIT} photos. Deselect one to add another.`);
@@ -90,33 +84,15 @@ export function PhotoChooser({ project, photos, onClose }: PhotoChooserProps): R
         numColumns={4}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.grid}
-        renderItem={({ item: photo, index }) => {
-          const isSelected = selectedIds.includes(photo.id);
-          return (
-            <Touchable
-              role="checkbox"
-              aria-label={`Photo ${index + 1}`}
-              aria-checked={isSelected}
-              onPress={() => togglePhoto(photo.id)}
-              style={styles.cell}>
-              <AlignedStill
-                photo={photo}
-                subjectType={project.subjectType}
-                style={[styles.still, { backgroundColor: colors.surface }]}
-              />
-              <View
-                style={[
-                  styles.badge,
-                  {
-                    borderColor: colors.onMedia,
-                    backgroundColor: isSelected ? colors.accent : colors.scrim,
-                  },
-                ]}>
-                {isSelected && <Icon name="check" size={14} color="onAccent" />}
-              </View>
-            </Touchable>
-          );
-        }}
+        renderItem={({ item: photo, index }) => (
+          <SelectableStill
+            photo={photo}
+            subjectType={project.subjectType}
+            label={`Photo ${index + 1}`}
+            isSelected={selectedIds.includes(photo.id)}
+            onToggle={() => togglePhoto(photo.id)}
+          />
+        )}
       />
     </Screen>
   );
@@ -124,17 +100,4 @@ export function PhotoChooser({ project, photos, onClose }: PhotoChooserProps): R
 
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: SPACING.md - SPACING.xs },
-  cell: { margin: SPACING.xs, borderRadius: RADIUS.sm },
-  still: { width: '100%', aspectRatio: 3 / 4, borderRadius: RADIUS.sm },
-  badge: {
-    position: 'absolute',
-    top: SPACING.xs,
-    right: SPACING.xs,
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderRadius: RADIUS.full,
-  },
 });

@@ -4,7 +4,7 @@ import type { ExportPlan } from '@/core/export/types';
 import { decodePhotoNearSize } from '../decode-photo';
 import { createCanvasRasterizer } from '../scene/canvas-rasterizer';
 import type { EncoderConfig } from './encoder-config';
-import { convertToI420 } from './i420';
+import { convertToI420, createI420Frame } from './i420';
 import type { Mp4Writer } from './mp4-writer';
 import { createStillEncoder, KEY_FRAME_COST } from './still-encoder';
 
@@ -16,6 +16,7 @@ export async function encodeSequence(
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const encoder = createStillEncoder(config);
+  const planes = new Uint8Array(config.width * config.height * 1.5);
   let framesSinceKeyFrame = Infinity;
 
   async function writePackets(): Promise<void> {
@@ -29,8 +30,9 @@ export async function encodeSequence(
     async appendFrames(pixels, frameCount) {
       const isKeyFrame = framesSinceKeyFrame > KEY_FRAME_COST;
       framesSinceKeyFrame = frameCount + (isKeyFrame ? 0 : framesSinceKeyFrame);
-      convertToI420(pixels, 'rgb', encoder.planes);
-      await encoder.encodeStill(frameCount, isKeyFrame);
+      convertToI420(pixels, 'rgb', planes);
+      const still = createI420Frame(planes, pixels);
+      await encoder.encodeStill(still, frameCount, isKeyFrame).finally(() => still.close());
       await writePackets();
     },
   });

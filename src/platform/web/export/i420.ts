@@ -1,11 +1,5 @@
+import type { Size } from '@/core/geometry/types';
 import type { RgbaPixels } from '@/core/scene/rasterizer';
-
-export const I420_COLOR_SPACE = {
-  primaries: 'bt709',
-  transfer: 'bt709',
-  matrix: 'bt709',
-  fullRange: false,
-} as const satisfies VideoColorSpaceInit;
 
 type Weights = readonly [number, number, number];
 
@@ -16,6 +10,17 @@ const V_WEIGHTS: Weights = [28785, -26145, -2640];
 const Y_OFFSET = 16.5 * 2 ** 16;
 /** Chroma is computed from the sum of four pixels, hence two more bits. */
 const CHROMA_OFFSET = 128.5 * 2 ** 18;
+
+/** Copies `planes`. The caller closes the frame. */
+export function createI420Frame(planes: Uint8Array, { width, height }: Size): VideoFrame {
+  return new VideoFrame(planes, {
+    format: 'I420',
+    codedWidth: width,
+    codedHeight: height,
+    timestamp: 0,
+    colorSpace: { primaries: 'bt709', transfer: 'bt709', matrix: 'bt709', fullRange: false },
+  });
+}
 
 /**
  * Writes `pixels`, which must have even dimensions, to `output` as I420. The browser's own

@@ -10,7 +10,7 @@ export interface Segment {
 }
 
 /** Throws unless `packets` are `frameCount` frames in presentation order, with a key frame first. */
-export function createSegment(packets: readonly VideoPacket[], frameCount: number): Segment {
+export function checkReusable(packets: readonly VideoPacket[], frameCount: number): void {
   const [firstPacket] = packets;
   const isReusable =
     firstPacket?.type === 'key' &&
@@ -22,6 +22,9 @@ export function createSegment(packets: readonly VideoPacket[], frameCount: numbe
       `encoder dropped or reordered some of ${frameCount} frames`,
     );
   }
+}
+
+export function createSegment(packets: readonly Omit<VideoPacket, 'frameIndex'>[]): Segment {
   const data = new Uint8Array(packets.reduce((sum, packet) => sum + packet.data.length, 0));
   let endOffset = 0;
   return {

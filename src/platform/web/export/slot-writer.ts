@@ -5,9 +5,10 @@ import { getLastSlotIndexes } from '@/core/export/slots';
 import type { ExportPlan } from '@/core/export/types';
 
 import type { Mp4Writer } from './mp4-writer';
+import type { EncodedScene } from './scene-encoder';
 import { getPrefixPackets } from './segment';
-import type { EncodedScene } from './segment-encoder.worker';
 import type { SegmentStore } from './segment-store';
+import { getDescriptionBytes } from './still-encoder';
 
 /** Bounds the time of one call, which is the latency of progress and of cancellation. */
 const MAX_FRAMES_PER_CALL = 600;
@@ -17,14 +18,6 @@ export interface SlotWriter {
   addScene(encodedScene: EncodedScene): void;
   /** Writes some of the next slots whose scenes have arrived. Returns the total written so far. */
   writeSlots(): Promise<number>;
-}
-
-/** Identifies the profile, level and parameter sets. */
-function getDecoderKey({ description = new ArrayBuffer(0) }: VideoDecoderConfig): string {
-  const bytes = ArrayBuffer.isView(description)
-    ? new Uint8Array(description.buffer, description.byteOffset, description.byteLength)
-    : new Uint8Array(description);
-  return bytes.join();
 }
 
 /** Writes each slot as a prefix of its scene's segment, with new timestamps. */
@@ -59,7 +52,7 @@ export function createSlotWriter(
   return {
     addScene({ sceneIndex, segment, decoderConfig }) {
       trackConfig ??= decoderConfig;
-      if (getDecoderKey(decoderConfig) !== getDecoderKey(trackConfig)) {
+      if (getDescriptionBytes(decoderConfig).join() !== getDescriptionBytes(trackConfig).join()) {
         throw new AppError('encodingFailed', `scene ${sceneIndex} has another decoderConfig`);
       }
       segmentStore.addSegment(sceneIndex, segment);

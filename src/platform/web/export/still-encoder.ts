@@ -1,7 +1,6 @@
 import { AppError } from '@/core/errors';
 
 import type { EncoderConfig } from './encoder-config';
-import { I420_COLOR_SPACE } from './i420';
 
 const MAX_QUEUE_SIZE = 16;
 /** Encoders spend about this many frames' share of the bitrate on a key frame. */
@@ -15,10 +14,10 @@ export interface VideoPacket {
 }
 
 export interface StillEncoder {
-  /** The I420 planes that `encodeStill` reads. The caller overwrites them between calls. */
-  readonly planes: Uint8Array;
-  /** Resolves when `frameCount` copies of `planes` are queued. */
-  encodeStill(frameCount: number, isKeyFrame: boolean): Promise<void>;
+  /** Resolves when `frameCount` copies of `still` are queued. The caller closes `still`. */
+  encodeStill(still: VideoFrame, frameCount: number, isKeyFrame: boolean): Promise<void>;
+  /** Leaves a gap in the timestamps. */
+  advanceTime(frameCount: number): void;
   flush(): Promise<void>;
   /** Returns the packets that arrived since the last call, in decode order. */
   takePackets(): VideoPacket[];
@@ -27,11 +26,18 @@ export interface StillEncoder {
   setBitrate(bitrate: number): void;
 }
 
+/** Returns the record that holds the profile, level and parameter sets. */
+export function getDescriptionBytes({
+  description = new ArrayBuffer(0),
+}: VideoDecoderConfig): Uint8Array {
+  return ArrayBuffer.isView(description)
+    ? new Uint8Array(description.buffer, description.byteOffset, description.byteLength)
+    : new Uint8Array(description);
+}
+
 /** Wraps a VideoEncoder that lives as long as its worker. */
 export function createStillEncoder(config: EncoderConfig): StillEncoder {
-  const { width, height } = config;
   const frameDurationUs = 1e6 / config.framerate;
-  const planes = new Uint8Array(width * height * 1.5).fill(128);
   const packets: VideoPacket[] = [];
   let decoderConfig: VideoDecoderConfig | undefined;
   let failure: AppError | undefined;
@@ -58,32 +64,23 @@ export function createStillEncoder(config: EncoderConfig): StillEncoder {
   encoder.configure(config);
 
   return {
-    planes,
-    async encodeStill(frameCount, isKeyFrame) {
-      const still = new VideoFrame(planes, {
-        format: 'I420',
-        codedWidth: width,
-        codedHeight: height,
-        timestamp: 0,
-        colorSpace: I420_COLOR_SPACE,
-      });
-      try {
-        for (let index = 0; index < frameCount; index++) {
-          while (!failure && encoder.encodeQueueSize >= (index === 0 ? 2 : MAX_QUEUE_SIZE)) {
-            await new Promise<void>((resolve) => (resumeQueueing = resolve));
-          }
-          if (failure) throw failure;
-          // The frames share the pixels of `still`.
-          const frame = new VideoFrame(still, {
-            timestamp: Math.round(nextFrameIndex++ * frameDurationUs),
-            duration: Math.round(frameDurationUs),
-          });
-          encoder.encode(frame, { keyFrame: isKeyFrame && index === 0 });
-          frame.close();
+    async encodeStill(still, frameCount, isKeyFrame) {
+      for (let index = 0; index < frameCount; index++) {
+        // Copies share the pixels of `still`, so only its first one adds to the queue's memory.
+        while (!failure && encoder.encodeQueueSize >= (index === 0 ? 2 : MAX_QUEUE_SIZE)) {
+          await new Promise<void>((resolve) => (resumeQueueing = resolve));
         }
-      } finally {
-        still.close();
+        if (failure) throw failure;
+        const frame = new VideoFrame(still, {
+          timestamp: Math.round(nextFrameIndex++ * frameDurationUs),
+          duration: Math.round(frameDurationUs),
+        });
+        encoder.encode(frame, { keyFrame: isKeyFrame && index === 0 });
+        frame.close();
       }
+    },
+    advanceTime(frameCount) {
+      nextFrameIndex += frameCount;
     },
     flush: () => encoder.flush().catch((error: unknown) => Promise.reject(failure ?? error)),
     takePackets: () => packets.splice(0),

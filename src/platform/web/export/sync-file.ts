@@ -1,5 +1,6 @@
 import { AppError } from '@/core/errors';
 
+import { isQuotaError } from '../indexed-db';
 import { getVideoDirectory } from './video-directory';
 
 /** TypeScript declares this worker-only API in a library that conflicts with the DOM's. */
@@ -20,8 +21,7 @@ export interface SyncFile {
 }
 
 function rethrowFileError(cause: unknown): never {
-  const isQuotaError = cause instanceof DOMException && cause.name === 'QuotaExceededError';
-  throw isQuotaError ? new AppError('storageFull', cause.message, { cause }) : cause;
+  throw isQuotaError(cause) ? new AppError('storageFull', 'quota is exceeded', { cause }) : cause;
 }
 
 /** Opens an empty file in the video directory, locked until `close`. Requires a worker. */

@@ -1,69 +1,62 @@
 import { proxy } from 'comlink';
 
 import { AppError, getErrorCode, rejectOnAbort } from '@/core/errors';
-import type { ExportPlan, VideoWriter } from '@/core/export/types';
+import type { VideoWriter } from '@/core/export/types';
 
 import { createWorkerPool } from '../workers/worker-pool';
-import { createEncoderPool, encodeSegments, type MuxerConnection } from './encode-segments';
 import { findEncoderConfig } from './encoder-config';
-import type { MuxerApi } from './muxer.worker';
+import type { EncoderApi, OutputRequest } from './encoder.worker';
+import { createRendererPool } from './renderer-pool';
 import { getSegmentFileName, removeVideoEntry } from './video-directory';
+import { type EncoderConnection, writeScenes } from './write-scenes';
 
-/** Writes `fileName` from its start with a new muxer, to which `addFrames` adds every frame. */
+/** Writes the file from its start in a new worker, to which `addFrames` adds every frame. */
 async function writeFile(
-  plan: ExportPlan,
-  fileName: string,
-  addFrames: (connection: MuxerConnection) => Promise<void>,
+  request: OutputRequest,
+  addFrames: (connection: EncoderConnection) => Promise<void>,
 ): Promise<void> {
-  const pool = createWorkerPool<MuxerApi>(
-    () => new Worker(new URL('./muxer.worker', window.location.href)),
+  const pool = createWorkerPool<EncoderApi>(
+    () => new Worker(new URL('./encoder.worker', window.location.href)),
     1,
   );
   try {
-    await pool.runTask(async (muxer) => {
-      const ready = muxer.openOutput(fileName, plan);
+    await pool.runTask(async (encoder) => {
+      const ready = encoder.openOutput(request);
       try {
-        await addFrames({ muxer, ready });
-        await muxer.finalize();
+        await addFrames({ encoder, ready });
+        await encoder.finalize();
       } finally {
         await Promise.allSettled([ready]);
-        await muxer.closeFiles();
+        await encoder.closeFiles();
       }
     });
   } finally {
     pool.terminateWorkers();
   }
-  await removeVideoEntry(getSegmentFileName(fileName));
+  await removeVideoEntry(getSegmentFileName(request.fileName));
 }
 
 export function createVideoWriter(): VideoWriter {
   return {
     canEncode: async (settings) => (await findEncoderConfig(settings)) !== null,
     async writeVideo(plan, options) {
-      const { fileName, signal, onProgress } = options;
       const config = await findEncoderConfig(plan.settings);
       if (!config) {
         throw new AppError('encoderUnsupported', `no encoder for ${JSON.stringify(plan.settings)}`);
       }
-      const encoderPool = createEncoderPool(plan);
+      const request = { fileName: options.fileName, plan, config };
+      const pool = createRendererPool(plan);
       try {
-        await writeFile(plan, fileName, (connection) =>
-          encodeSegments(plan, config, { ...connection, encoderPool }, options),
-        );
+        await writeFile(request, (connection) => writeScenes(plan, pool, connection, options));
       } catch (error) {
-        // A crash of the muxer leaves `encodeSegments` waiting for it.
-        encoderPool.terminateWorkers();
-        // The encoder reorders frames, varies its parameter sets or allows a single session.
+        // A crash of the encoder's worker leaves `writeScenes` waiting for it.
+        pool.terminateWorkers();
         if (getErrorCode(error) !== 'encodingFailed') throw error;
-        await writeFile(plan, fileName, async ({ muxer, ready }) => {
+        // The encoder's packets cannot be reused: it reorders frames or varies its parameter sets.
+        await writeFile(request, async ({ encoder, ready }) => {
           await ready;
-          await rejectOnAbort(
-            muxer.encodeSequence(
-              config,
-              proxy((fraction) => onProgress(fraction)),
-            ),
-            signal,
-          );
+          const onProgress = proxy((fraction: number) => options.onProgress(fraction));
+          await rejectOnAbort(encoder.encodeSequence(onProgress), options.signal);
         });
       }
     },
