@@ -83,6 +83,13 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/platform/**/*.ts'],
+    rules: {
+      // Expo's list of asset types lacks those that metro.config.js adds.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['^@/assets/'] }],
+    },
+  },
+  {
     files: ['src/core/**/*.ts'],
     ignores: ['**/*.test.*'],
     rules: {

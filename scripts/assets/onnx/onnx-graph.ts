@@ -1,14 +1,14 @@
 import { onnx } from 'onnx-proto';
 
 export const { DataType } = onnx.TensorProto;
-export type DataType = onnx.TensorProto.DataType;
+type ElementType = onnx.TensorProto.DataType;
 
 /** A plain number is an integer attribute. */
 type AttributeValue = number | readonly number[] | string | { readonly float: number };
 export type Attributes = Readonly<Record<string, AttributeValue>>;
 
 /** A plain value name is a float output. */
-type GraphOutput = string | { readonly value: string; readonly dataType: DataType };
+type GraphOutput = string | { readonly value: string; readonly dataType: ElementType };
 
 const EMPTY_MODEL: onnx.IModelProto = { irVersion: 8, opsetImport: [{ domain: '', version: 17 }] };
 
@@ -41,7 +41,7 @@ export class OnnxGraph {
   }
 
   /** A string in `shape` is a dynamic dimension. */
-  addInput(name: string, elemType: DataType, shape: readonly (number | string)[]): string {
+  addInput(name: string, elemType: ElementType, shape: readonly (number | string)[]): string {
     const dim = shape.map((size) =>
       typeof size === 'string' ? { dimParam: size } : { dimValue: size },
     );
@@ -57,7 +57,7 @@ export class OnnxGraph {
     this.nodes.push({ opType: 'Identity', input: [value], output: [inputName] });
   }
 
-  addTensor(dataType: DataType, data: ArrayBufferView, dims: readonly number[]): string {
+  addTensor(dataType: ElementType, data: ArrayBufferView, dims: readonly number[]): string {
     const name = this.createValueName();
     const rawData = new Uint8Array(data.buffer, data.byteOffset, data.byteLength);
     this.initializers.push({ name, dataType, dims: [...dims], rawData });
@@ -85,7 +85,7 @@ export class OnnxGraph {
     return outputs;
   }
 
-  addCast(value: string, dataType: DataType): string {
+  addCast(value: string, dataType: ElementType): string {
     return this.addNode('Cast', [value], { to: dataType });
   }
 
