@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import getPort from 'get-port';
@@ -25,6 +26,17 @@ function reportChatStatus(backend: ChatBackend): void {
     () => console.log('Chats is ready. The test logins are in the dev panel and in dev/README.md.'),
     (error: Error) => console.warn(`${error.message}\nEverything but Chats works.`),
   );
+}
+
+async function printAddressWhenReady(url: string): Promise<void> {
+  console.log('Starting Beatlock…');
+  const isServing = () =>
+    fetch(`${url}/status`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  while (!(await isServing())) await setTimeout(250, undefined, { ref: false });
+  console.log(`\nBeatlock: ${url}\nThe first load compiles the app. Ctrl+C stops everything.\n`);
 }
 
 async function runDevServer(): Promise<void> {
@@ -55,7 +67,7 @@ async function runDevServer(): Promise<void> {
       stdio: ['ignore', 'inherit', 'inherit'],
     },
   );
-  console.log(`\nBeatlock: http://localhost:${port} (Ctrl+C stops everything)\n`);
+  void printAddressWhenReady(`http://localhost:${port}`);
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
 
   const [exitCode] = await once(expo, 'exit');

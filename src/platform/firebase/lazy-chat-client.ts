@@ -10,7 +10,7 @@ export function createLazyChatClient(config: FirebaseConfig): ChatClient {
   let clientPromise: Promise<ChatClient> | undefined;
 
   function loadClient(): Promise<ChatClient> {
-    clientPromise ??= runWithTimeout(() => import('./persistent-chat-client')).then(
+    clientPromise ??= import('./persistent-chat-client').then(
       ({ createPersistentChatClient }) => createPersistentChatClient(config),
       (cause: unknown) => {
         clientPromise = undefined;
@@ -40,8 +40,9 @@ export function createLazyChatClient(config: FirebaseConfig): ChatClient {
     };
   }
 
-  const loadAuth = async () => (await loadClient()).authService;
-  const loadChat = async () => (await loadClient()).chatService;
+  // A call times out on a slow download of the SDK. A subscription waits for it.
+  const loadAuth = async () => (await runWithTimeout(loadClient)).authService;
+  const loadChat = async () => (await runWithTimeout(loadClient)).chatService;
 
   return {
     authService: {
