@@ -1,5 +1,4 @@
 import type { Size } from '../../geometry/types';
-import type { CropRegion } from '../crop';
 import { rotateRegion } from './region';
 import type { SearchPass } from './types';
 
