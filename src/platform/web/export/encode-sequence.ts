@@ -15,7 +15,8 @@ export async function encodeSequence(
   mp4Writer: Mp4Writer,
   onProgress: (fraction: number) => void,
 ): Promise<void> {
-  const encoder = createStillEncoder(config);
+  // For Annex B packets the muxer builds the description, which is malformed in Firefox.
+  const encoder = createStillEncoder({ ...config, avc: { format: 'annexb' } });
   const planes = new Uint8Array(config.width * config.height * 1.5);
   let framesSinceKeyFrame = Infinity;
 

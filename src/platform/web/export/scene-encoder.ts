@@ -2,7 +2,7 @@ import { getFrameCount } from '@/core/export/slots';
 import type { ExportPlan } from '@/core/export/types';
 
 import type { EncoderConfig } from './encoder-config';
-import { parseParameterSets } from './h264/parameter-sets';
+import { checkConfigurationRecord, parseParameterSets } from './h264/parameter-sets';
 import { createSkipFrames } from './h264/skip-frames';
 import { createI420Frame } from './i420';
 import { createRateController } from './rate-control';
@@ -76,6 +76,7 @@ export async function createSceneEncoder(
   // The first key frame of an encoder has a fixed, low quality, so a blank frame takes it.
   const blankStill = createI420Frame(new Uint8Array(width * height * 1.5).fill(128), config);
   await encodePackets(blankStill, 1).finally(() => blankStill.close());
+  checkConfigurationRecord(getDescriptionBytes(encoder.getDecoderConfig()));
   // Without skip frames, the delta frames spend bits too.
   const rateController = createRateController(
     getParameterSets() ? bitrate : Math.min(bitrate, config.bitrate),

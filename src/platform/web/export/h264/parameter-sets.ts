@@ -1,4 +1,6 @@
 // Comments name the syntax elements of ITU-T H.264, sections 7.3.2.1.1 and 7.3.2.2.
+import { AppError } from '@/core/errors';
+
 import { type BitReader, createBitReader } from './bitstream';
 
 const BASELINE_PROFILE = 66;
@@ -62,6 +64,14 @@ function parsePictureParameters({ readBits, readExpGolomb }: BitReader): Picture
   readBits(1); // constrained_intra_pred_flag
   if (readBits(1) !== 0) return null; // redundant_pic_cnt_present_flag
   return { pictureParameterSetId, hasDeblockingControl };
+}
+
+/** Throws for Firefox's record, which repeats the header byte of each parameter set. */
+export function checkConfigurationRecord(record: Uint8Array): void {
+  const [profile, sequenceProfile] = [record[1], record[9]];
+  if (profile !== sequenceProfile) {
+    throw new AppError('encodingFailed', `record has profiles ${profile} and ${sequenceProfile}`);
+  }
 }
 
 /**
