@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Modal } from 'react-native';
+import { BackHandler, Modal, Platform } from 'react-native';
 
 import { AppError } from '@/core/errors';
 import { useNavigate } from '@/hooks/use-navigate';
@@ -44,6 +44,14 @@ test('Close opens the fallback route when there is no previous screen', async ()
   });
   pressButton('Close');
   expect(getUrl()).toBe('/settings');
+});
+
+test("Back runs the header's onDismiss on Android", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onDismiss = jest.fn();
+  await renderScreen(() => <ScreenHeader onDismiss={onDismiss} />);
+  act(() => addListener.mock.calls.forEach(([, listener]) => listener()));
+  expect(onDismiss).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 test('a locked segment reports the press and keeps the value', async () => {

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useKeyboardShortcuts } from '@/hooks/use-keyboard-shortcuts';
 import { useNavigate } from '@/hooks/use-navigate';
 
@@ -19,7 +20,7 @@ interface ScreenHeaderProps {
   readonly fallbackHref?: Href;
   /** Controls at the trailing edge. */
   readonly children?: ReactNode;
-  /** Replaces going back, for the button and for Escape. */
+  /** Replaces going back, for the button, Escape and Android's Back. */
   onDismiss?(): void;
 }
 
@@ -33,6 +34,7 @@ export function ScreenHeader({
   const { goBack } = useNavigate();
   const dismissScreen = onDismiss ?? (() => goBack(fallbackHref));
   useKeyboardShortcuts({ escape: dismissScreen });
+  useAndroidBack(onDismiss);
   return (
     <View style={styles.header}>
       <IconButton

@@ -53,6 +53,8 @@ export function RootLayout(): ReactElement {
             headerShown: false,
             // The swipe-back gesture would compete with drags on markers, sliders and paths.
             fullScreenGestureEnabled: false,
+            // An edge swipe would skip the question before unsaved markers or a selection are lost.
+            gestureEnabled: !MODAL_ROUTE_PATTERN.test(route.name),
             animation: MODAL_ROUTE_PATTERN.test(route.name) ? 'slide_from_bottom' : 'default',
           })}
         />
