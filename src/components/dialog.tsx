@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useId, useState } from 'react';
+import { type ReactElement, type ReactNode, useId, useLayoutEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -40,7 +40,11 @@ export function Dialog({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const dialogId = useId();
-  const [mountTimeMs] = useState(() => performance.now());
+  const showTimeMsRef = useRef(0);
+  // A new title is a new question in the same modal.
+  useLayoutEffect(() => {
+    showTimeMsRef.current = performance.now();
+  }, [title]);
   const margins = { marginTop: insets.top + SPACING.md, marginBottom: insets.bottom + SPACING.md };
   return (
     <ModalLayer
@@ -53,7 +57,7 @@ export function Dialog({
         <FloatingPanel
           // The second tap of the double tap that opened the dialog must not confirm it.
           onStartShouldSetResponderCapture={() =>
-            performance.now() - mountTimeMs < DOUBLE_TAP_INTERVAL_MS
+            performance.now() - showTimeMsRef.current < DOUBLE_TAP_INTERVAL_MS
           }
           style={[styles.panel, margins]}>
           <View style={styles.header}>

@@ -7,7 +7,7 @@ import { Button } from '@/components/button';
 import { Dialog } from '@/components/dialog';
 import { IconButton } from '@/components/icon-button';
 import { Menu, type MenuItem } from '@/components/menu';
-import { RequestDialog } from '@/components/request-dialog';
+import { RequestActions, RequestDialog } from '@/components/request-dialog';
 import { ThemedText } from '@/components/themed-text';
 import { MIN_TARGET_SIZE } from '@/constants/theme';
 import { type Chat, hasBlocked, type Member } from '@/core/chat/records';
@@ -59,6 +59,25 @@ export function MembersDialog({ chat, viewer, onLeft, onClose }: MembersDialogPr
       });
     }
     return items;
+  }
+
+  // Leaving unmounts this dialog, and iOS does not dismiss a modal that is presenting another one.
+  if (action?.type === 'leave') {
+    return (
+      <Dialog
+        title="Leave this chat?"
+        message={describeLeaving(chat, viewer.id)}
+        isDismissible={false}
+        onClose={closeAction}
+        footer={
+          <RequestActions
+            confirmLabel="Leave"
+            sendRequest={() => leaveChat(services, chat.id).then(onLeft)}
+            onClose={closeAction}
+          />
+        }
+      />
+    );
   }
 
   return (
@@ -123,15 +142,6 @@ export function MembersDialog({ chat, viewer, onLeft, onClose }: MembersDialogPr
           sendRequest={() =>
             chatService.callFunction('removeMember', { chatId: chat.id, userId: action.member.id })
           }
-          onClose={closeAction}
-        />
-      )}
-      {action?.type === 'leave' && (
-        <RequestDialog
-          title="Leave this chat?"
-          message={describeLeaving(chat, viewer.id)}
-          confirmLabel="Leave"
-          sendRequest={() => leaveChat(services, chat.id).then(onLeft)}
           onClose={closeAction}
         />
       )}
