@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { type ReactElement, useId, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -7,7 +7,7 @@ import { LoadingState } from '@/components/loading-state';
 import { ModalLayer } from '@/components/modal-layer';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
-import { ToastHost } from '@/components/toast-host';
+import { ToastRegion } from '@/components/toast-region';
 import { VideoPlayer } from '@/components/video-player';
 import { SPACING } from '@/constants/theme';
 import type { SharedCopy } from '@/core/chat/records';
@@ -44,6 +44,7 @@ export function PlayerModal({ copy, onClose }: PlayerModalProps): ReactElement {
   const { saveLabel } = useSaveVideo();
   const saveCopy = useSaveCopy(copy);
   const [attemptIndex, setAttemptIndex] = useState(0);
+  const dialogId = useId();
   const title = `Video from @${copy.senderHandle}`;
   return (
     <ModalLayer label={title} onClose={onClose}>
@@ -56,8 +57,7 @@ export function PlayerModal({ copy, onClose }: PlayerModalProps): ReactElement {
           onRetry={() => setAttemptIndex(attemptIndex + 1)}
         />
       </Screen>
-      {/* Except on iOS, a modal covers the app's own toasts. */}
-      {Platform.OS !== 'ios' && <ToastHost />}
+      <ToastRegion dialogId={dialogId} />
     </ModalLayer>
   );
 }
