@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
 import { Stepper } from '@/components/stepper';
 import { FONT_FAMILY, ThemedText } from '@/components/themed-text';
@@ -50,8 +50,15 @@ export function NumberControl({
     );
   }
 
-  const commitOnUnmount = useEffectEvent(commitDraft);
-  useEffect(() => () => commitOnUnmount(), []);
+  const commitLatestDraft = useEffectEvent(commitDraft);
+  useEffect(() => {
+    // Android's Back hides the keyboard without a blur event.
+    const subscription = Keyboard.addListener('keyboardDidHide', () => commitLatestDraft());
+    return () => {
+      subscription.remove();
+      commitLatestDraft();
+    };
+  }, []);
 
   return (
     <View>
