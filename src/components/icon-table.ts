@@ -95,7 +95,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 export const ICONS = {
   account: ['person.crop.circle', CircleUser],
   addPerson: ['person.badge.plus', UserPlus],
-  addPhoto: ['photo.badge.plus', ImagePlus],
+  addPhoto: ['plus.rectangle.on.rectangle', ImagePlus],
   arrowDown: ['arrow.down', ArrowDown],
   arrowLeft: ['arrow.left', ArrowLeft],
   arrowRight: ['arrow.right', ArrowRight],
