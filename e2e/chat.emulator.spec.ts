@@ -11,7 +11,8 @@ import {
   insertCopies,
   readCopies,
 } from '../dev/chat/testing/backend-client';
-import { getButton, signIn, submitEmailedCode, submitField, test } from './support/chat';
+import { signIn, submitEmailedCode, submitField, test } from './support/chat';
+import { getButton } from './support/editor';
 import { expectAccessible } from './support/expect-accessible';
 import { expect } from './support/fixtures';
 import { openApp } from './support/open-app';

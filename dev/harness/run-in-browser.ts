@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { chromium, type Page } from '@playwright/test';
+import type { RequestHandler } from 'express';
 
 import { buildWebApp } from './build-web-app';
 import { CHROMIUM_LAUNCH_OPTIONS } from './environment';
@@ -16,8 +17,9 @@ import { serveDirectory } from './serve-directory';
 export async function runInBrowser<Result>(
   runTask: (page: Page) => Promise<Result>,
   path = '/',
+  middleware: RequestHandler[] = [],
 ): Promise<Result> {
-  const server = await serveDirectory(buildWebApp('dev'));
+  const server = await serveDirectory(buildWebApp('dev'), middleware);
   const profileDirectory = mkdtempSync(join(tmpdir(), 'beatlock-profile-'));
   try {
     const context = await chromium.launchPersistentContext(profileDirectory, {

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import express, { type RequestHandler } from 'express';
 import sirv from 'sirv';
 
 export interface StaticServer {
@@ -9,9 +9,14 @@ export interface StaticServer {
   close(): void;
 }
 
-/** Serves a single-page app on a free loopback port. */
-export async function serveDirectory(directory: string): Promise<StaticServer> {
-  const server = createServer(sirv(directory, { single: true, etag: true })).listen(0, '127.0.0.1');
+/** Serves a single-page app on a free loopback port, behind `middleware`. */
+export async function serveDirectory(
+  directory: string,
+  middleware: RequestHandler[] = [],
+): Promise<StaticServer> {
+  const server = express()
+    .use(...middleware, sirv(directory, { single: true, etag: true }))
+    .listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,

@@ -1,16 +1,12 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-
 import type { Page } from '@playwright/test';
-import express from 'express';
-import sirv from 'sirv';
 
 import { createChatProxy } from '../../dev/chat/proxy';
 import type { Login } from '../../dev/chat/server/admin';
 import { startTestBackend } from '../../dev/chat/server/start-test-backend';
 import { TEST_PASSWORD } from '../../dev/chat/test-logins';
 import { readCode } from '../../dev/chat/testing/backend-client';
-import { ROOT_DIRECTORY } from '../../dev/harness/environment';
+import { serveDirectory } from '../../dev/harness/serve-directory';
+import { getButton } from './editor';
 import { test as baseTest, expect } from './fixtures';
 
 interface ReceivedRequest {
@@ -34,10 +30,10 @@ export const test = baseTest.extend<
     { scope: 'worker', timeout: 300_000 },
   ],
   receivedRequests: async ({}, provide) => provide([]),
-  baseURL: async ({ backendUrl, receivedRequests }, provide) => {
-    const server = express()
+  baseURL: async ({ backendUrl, buildDirectory, receivedRequests }, provide) => {
+    const server = await serveDirectory(buildDirectory, [
       // Playwright does not report a request body that is a file, so the server records them.
-      .use((request, _response, next) => {
+      (request, _response, next) => {
         const bodyChunks: Buffer[] = [];
         receivedRequests.push({
           method: request.method,
@@ -46,21 +42,13 @@ export const test = baseTest.extend<
         });
         request.pause().on('data', (chunk) => bodyChunks.push(chunk));
         next();
-      })
-      .use(
-        createChatProxy(backendUrl),
-        sirv(`${ROOT_DIRECTORY}/dev/dist`, { single: true, etag: true }),
-      )
-      .listen(0, '127.0.0.1');
-    await once(server, 'listening');
-    await provide(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
-    server.close().closeAllConnections();
+      },
+      createChatProxy(backendUrl),
+    ]);
+    await provide(server.url);
+    server.close();
   },
 });
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Types `text` into a field and presses Enter. */
 export async function submitField(page: Page, label: string, text: string) {

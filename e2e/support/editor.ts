@@ -28,13 +28,13 @@ export async function openSampleEditor(page: Page, options: SampleProjectOptions
 /** Returns the project of the current route. */
 export function readOpenProject(page: Page) {
   return page.evaluate(() =>
-    harness.stores.projects.getState().loadProject(location.pathname.split('/')[2]),
+    harness.stores.projects.getState().loadProject(location.pathname.split('/')[2]!),
   );
 }
 
 /** Drags through `points`, which are in 0..1 of the preview. */
-export async function dragOnPreview(page: Page, points: number[][]) {
-  const box = await getPreview(page).boundingBox();
+export async function dragOnPreview(page: Page, points: [number, number][]) {
+  const box = (await getPreview(page).boundingBox())!;
   for (const [index, [x, y]] of points.entries()) {
     await page.mouse.move(box.x + x * box.width, box.y + y * box.height, { steps: index ? 8 : 1 });
     if (index === 0) await page.mouse.down();

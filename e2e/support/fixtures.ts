@@ -3,10 +3,11 @@ import { test as baseTest, expect } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/harness/environment';
 import { serveDirectory } from '../../dev/harness/serve-directory';
 
-/** Serves the dev build, and fails a test whose page throws an uncaught exception. */
+/** Serves a web build, and fails a test whose page throws an uncaught exception. */
 export const test = baseTest.extend({
-  baseURL: async ({}, provide) => {
-    const server = await serveDirectory(`${ROOT_DIRECTORY}/dev/dist`);
+  buildDirectory: [`${ROOT_DIRECTORY}/dev/dist`, { option: true }],
+  baseURL: async ({ buildDirectory }, provide) => {
+    const server = await serveDirectory(buildDirectory);
     await provide(server.url);
     server.close();
   },
