@@ -1,6 +1,7 @@
 import { foldText } from '../../src/core/recognition/text/fold-text';
 import { SEPARATOR } from '../../src/core/recognition/text/types';
 import { readPackageFile, writeModelFile } from './model-files';
+import { fuseLcnetBlocks } from './onnx/fuse-lcnet-blocks';
 import { DataType, OnnxGraph } from './onnx/onnx-graph';
 import { addRgbaInput, type Normalization, prependRgbaInput } from './onnx/rgba-input';
 
@@ -23,9 +24,15 @@ export function readDictionary(): string[] {
   return [...readOcrAsset(OCR_FILE_NAMES.dictionary).toString().split('\n'), ' '];
 }
 
+function loadGraph(fileName: string): OnnxGraph {
+  const graph = new OnnxGraph(readOcrAsset(fileName));
+  fuseLcnetBlocks(graph);
+  return graph;
+}
+
 /** Adds the input `contrastPercent`, and replaces the probability map with a `TextMask`. */
 function createDetectorModel(): Uint8Array {
-  const graph = new OnnxGraph(readOcrAsset(OCR_FILE_NAMES.detector));
+  const graph = loadGraph(OCR_FILE_NAMES.detector);
   const percent = graph.addCast(
     graph.addInput('contrastPercent', DataType.UINT8, [1]),
     DataType.FLOAT,
@@ -50,7 +57,7 @@ function createDetectorModel(): Uint8Array {
 
 /** Replaces the 6,625 classes of each step with the most probable ones, as folded code points. */
 function createRecognizerModel(): Uint8Array {
-  const graph = new OnnxGraph(readOcrAsset(OCR_FILE_NAMES.recognizer));
+  const graph = loadGraph(OCR_FILE_NAMES.recognizer);
   prependRgbaInput(graph, NORMALIZATION);
 
   const codePoints = Int32Array.of(
