@@ -38,10 +38,26 @@ const decodePhotoFile: PhotoDecoder = async (filePath, maxSize) => {
   }
 };
 
+/** As on a phone, a snapshot shares this surface's pixels. One of CanvasKit.MakeSurface copies them. */
+function createSurface(width: number, height: number) {
+  const parent = CanvasKit.MakeSurface(1, 1);
+  const surface = parent?.makeSurface({
+    width,
+    height,
+    colorType: CanvasKit.ColorType.RGBA_8888,
+    alphaType: CanvasKit.AlphaType.Premul,
+    colorSpace: CanvasKit.ColorSpace.SRGB,
+  });
+  parent?.dispose();
+  return surface;
+}
+
 export async function loadNodeSkia(): Promise<{ skia: SkiaApi; typefaces: Typefaces }> {
   await LoadSkiaWeb();
   // The CommonJS build declares the same types a second time.
-  const skia = JsiSkApi(globalThis.CanvasKit) as unknown as SkiaApi;
+  const skia = JsiSkApi(
+    Object.create(CanvasKit, { MakeSurface: { value: createSurface } }),
+  ) as unknown as SkiaApi;
   const typefaces = await loadTypefaces(skia, (fontWeight) => readFile(FONT_PATHS[fontWeight]));
   return { skia, typefaces };
 }

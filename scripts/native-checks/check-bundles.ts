@@ -11,7 +11,9 @@ function listBundledFiles(bundleDirectory: string): string[] {
     .flatMap((name) => JSON.parse(readFileSync(join(bundleDirectory, name), 'utf8')).sources);
 }
 
-function checkBundles(directory: string, platforms: string[], options: string[]): void {
+export function checkBundles(directory: string, platforms: string[]): void {
+  // Minification and bytecode take much of an export's time and change no import.
+  const options = ['--no-minify', '--no-bytecode'];
   const platformOptions = platforms.flatMap((platform) => ['--platform', platform]);
   const outputOptions = ['--source-maps', '--output-dir', directory];
   runExpo('cli', ['export', ...platformOptions, ...options, ...outputOptions]);
@@ -23,14 +25,4 @@ function checkBundles(directory: string, platforms: string[], options: string[])
     assert.deepEqual(selectPaths(`/src/platform/${otherAdapters}/`), []);
     assert.deepEqual(selectPaths('/dev/'), []);
   }
-}
-
-export function checkPhoneBundles(directory: string): void {
-  // Minification and bytecode take most of an export's time and change no import.
-  checkBundles(directory, ['ios', 'android'], ['--no-minify', '--no-bytecode']);
-}
-
-/** Uses the options of the other web builds, whose transform cache it shares. */
-export function checkWebBundle(directory: string): void {
-  checkBundles(directory, ['web'], []);
 }
