@@ -1,9 +1,9 @@
 import type { LibraryAsset } from '@/services/photo-library';
 
-/** Photos without a capture time come last. Ties keep the order of `assets`. */
+/** Photos without a capture time come first, as in the library. Ties keep the order of `assets`. */
 export function sortOldestFirst(assets: readonly LibraryAsset[]): LibraryAsset[] {
   const getSortKey = (asset: LibraryAsset): number =>
-    asset.captureTimeMs ?? Number.MAX_SAFE_INTEGER;
+    asset.captureTimeMs ?? Number.MIN_SAFE_INTEGER;
   return [...assets].sort((first, second) => getSortKey(first) - getSortKey(second));
 }
 

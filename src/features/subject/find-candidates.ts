@@ -1,5 +1,10 @@
 import { getErrorCode } from '@/core/errors';
-import type { Detection, DetectionRequest, SubjectRecognizer } from '@/core/recognition/types';
+import {
+  CONFIDENCE_THRESHOLD,
+  type Detection,
+  type DetectionRequest,
+  type SubjectRecognizer,
+} from '@/core/recognition/types';
 
 /** Bounds the wait when the photos have no subject of the chosen type. */
 export const MAX_SEARCHED_PHOTO_COUNT = 10;
@@ -13,30 +18,35 @@ export interface CandidateQuery {
 
 export interface CandidateResult {
   readonly photoIndex: number;
-  /** Null when no photo has a candidate. */
+  /** Null when no photo has a confident candidate. */
   readonly detection: Detection | null;
 }
 
-/** Finds the first photo with a candidate. Skips unreadable photos, and rejects on other errors. */
+/** Finds the first photo with a confident candidate. Unreadable photos are skipped. */
 export async function findCandidates(
   recognizer: SubjectRecognizer,
   assetIds: readonly string[],
   { subjectType, startIndex, photoCount }: CandidateQuery,
   signal?: AbortSignal,
 ): Promise<CandidateResult> {
-  for (const [offset, assetId] of assetIds.slice(startIndex, startIndex + photoCount).entries()) {
-    const canUseSlowPasses = offset === 0 && subjectType !== 'text';
-    const efforts = canUseSlowPasses
-      ? (['standard', 'thorough'] as const)
-      : (['standard'] as const);
-    for (const effort of efforts) {
-      const detection = await recognizer
-        .detect({ assetId, subjectType, subjectText: null, effort }, signal)
-        .catch((error: unknown) => {
-          if (getErrorCode(error)?.startsWith('photo')) return null;
-          throw error;
-        });
-      if (detection?.candidates.length) return { photoIndex: startIndex + offset, detection };
+  const attempts = [
+    ...assetIds
+      .slice(startIndex, startIndex + photoCount)
+      .map((assetId) => ({ assetId, effort: 'standard' as const })),
+    // The slow passes come last, because they also find more false candidates.
+    ...assetIds
+      .slice(startIndex, subjectType === 'text' ? 0 : startIndex + 1)
+      .map((assetId) => ({ assetId, effort: 'thorough' as const })),
+  ];
+  for (const attempt of attempts) {
+    const detection = await recognizer
+      .detect({ ...attempt, subjectType, subjectText: null }, signal)
+      .catch((error: unknown) => {
+        if (getErrorCode(error)?.startsWith('photo')) return null;
+        throw error;
+      });
+    if (detection?.candidates.some(({ confidence }) => confidence >= CONFIDENCE_THRESHOLD)) {
+      return { photoIndex: assetIds.indexOf(attempt.assetId, startIndex), detection };
     }
   }
   return { photoIndex: startIndex, detection: null };

@@ -38,7 +38,7 @@ async function renderForSelection(getCandidates: Parameters<typeof createScripte
 test('offers the first photo that has a pet, and follows the tapped one', async () => {
   const submitChoice = await renderForSelection(({ assetId, subjectType }) => {
     if (assetId === 'asset-0') throw new AppError('photoUnreadable', 'damaged');
-    if (assetId === 'asset-1' || subjectType !== 'pet') return [];
+    if (assetId === 'asset-1' || subjectType !== 'pet') return [{ ...FACES[0]!, confidence: 0.3 }];
     return FACES.map((face, index) => ({ ...face, species: index === 0 ? 'dog' : 'cat' }));
   });
   expect(await screen.findByText('No face found')).toBeOnTheScreen();

@@ -49,7 +49,7 @@ export function getPrompt({ subject, search, candidates }: SubjectDraft): {
   return {
     title: candidates.length > 1 ? `Tap the ${noun} to follow` : `Follow this ${noun}?`,
     message: search.hasSkippedPhotos
-      ? `This is the first photo with a ${isPerson ? 'face' : 'pet'} in it.`
+      ? `This is the first photo with a clear ${isPerson ? 'face' : 'pet'} in it.`
       : 'Their eyes stay in place in every photo.',
   };
 }
