@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
+import { buildWebApp } from '../dev/harness/build-web-app';
 import { ROOT_DIRECTORY } from '../dev/harness/environment';
 import { probeStreams } from '../dev/testing/video-file';
 import { getButton, getRadio } from './support/editor';
@@ -11,6 +12,11 @@ const BUILD_DIRECTORY = `${ROOT_DIRECTORY}/dist`;
 const MAX_TAB_COUNT = 60;
 
 test.use({ buildDirectory: BUILD_DIRECTORY });
+
+test.beforeAll(() => {
+  test.setTimeout(0);
+  buildWebApp('production');
+});
 
 async function activateByKeyboard(control, key = 'Enter') {
   await expect(control).toBeEnabled();

@@ -5,14 +5,14 @@ import { join } from 'node:path';
 
 import { ROOT_DIRECTORY } from '../dev/harness/environment';
 import { checkAutolinking } from './native-checks/check-autolinking';
-import { checkBundles } from './native-checks/check-bundles';
+import { checkPhoneBundles, checkWebBundle } from './native-checks/check-bundles';
 import { checkPrebuild } from './native-checks/check-prebuild';
 
 const CHECKS: Record<string, (temporaryDirectory: string) => void> = {
   prebuild: checkPrebuild,
   autolinking: checkAutolinking,
-  'phone-bundles': (directory) => checkBundles(directory, ['ios', 'android']),
-  'web-bundle': (directory) => checkBundles(directory, ['web']),
+  'phone-bundles': checkPhoneBundles,
+  'web-bundle': checkWebBundle,
 };
 
 const requestedNames = process.argv.slice(2);

@@ -30,8 +30,10 @@ export function buildWebApp(entry: 'dev' | 'production'): string {
   const buildTimeMs = getModifiedTimeMs(indexPath);
   if (SOURCE_PATHS.some((path) => getModifiedTimeMs(join(ROOT_DIRECTORY, path)) > buildTimeMs)) {
     const startTime = new Date();
+    // The source maps show which files a production bundle holds.
+    const options = entry === 'production' ? ['--source-maps'] : [];
     // Standard output is reserved for the results of the calling script.
-    execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
+    execFileSync('npx', ['expo', 'export', '--platform', 'web', ...options], {
       cwd: projectDirectory,
       env: EXPO_ENVIRONMENT,
       stdio: ['ignore', 'pipe', 'inherit'],

@@ -1,6 +1,5 @@
 import { buildWebApp } from '../../dev/harness/build-web-app';
 
-export default function buildApps() {
+export default function buildDevApp() {
   buildWebApp('dev');
-  buildWebApp('production');
 }
