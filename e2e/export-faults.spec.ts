@@ -26,11 +26,14 @@ function startExport(page: Page, projectId: string) {
   return page.evaluate((id) => harness.stores.exports.getState().startExport(id), projectId);
 }
 
-test('an export that follows a cancellation at 30% is whole, and needs no timer or animation frame', async ({
+test('an export that follows a cancellation at 30% is whole, and needs no network, timer or animation frame', async ({
   page,
+  context,
 }) => {
   await openApp(page);
   const projectId = await createColorProject(page, 8, { repeatCount: 2 });
+  await page.evaluate(() => harness.services.videoWriter.prepare());
+  await context.setOffline(true);
   const { job, cancelledJob, progressValues } = await page.evaluate(async (id) => {
     // A hidden tab delays these for up to a minute.
     Object.assign(window, {
@@ -61,13 +64,23 @@ test('an export that follows a cancellation at 30% is whole, and needs no timer 
   expect(readColorIndexes(videoPath)).toEqual(getExpectedColorIndexes(16));
 });
 
-test('a full quota, a crashed worker and a reload each fail the job and leave no file', async ({
+test('a crashed worker, a full quota and a reload each fail the job and leave no file', async ({
   page,
   context,
   baseURL,
 }) => {
   await openApp(page);
   const projectId = await createColorProject(page, 1);
+
+  await patchEncoderWorker(page, () => {
+    throw new Error('injected crash');
+  });
+  expect(await startExport(page, projectId)).toMatchObject({
+    state: 'failed',
+    errorCode: 'workerCrashed',
+  });
+  expect(await listVideoFiles(page)).toEqual([]);
+  await page.unrouteAll();
 
   const session = await context.newCDPSession(page);
   await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1000 });
@@ -82,17 +95,8 @@ test('a full quota, a crashed worker and a reload each fail the job and leave no
   await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
   expect(await listVideoFiles(page)).toEqual([]);
 
-  await patchEncoderWorker(page, () => {
-    throw new Error('injected crash');
-  });
-  expect(await startExport(page, projectId)).toMatchObject({
-    state: 'failed',
-    errorCode: 'workerCrashed',
-  });
-  expect(await listVideoFiles(page)).toEqual([]);
-
-  await patchEncoderWorker(
-    page,
+  const encoderWorker = page.workers().findLast((worker) => worker.url().includes('/encoder-'));
+  await encoderWorker.evaluate(
     () => void (VideoEncoder.prototype.flush = () => new Promise(() => undefined)),
   );
   await page.evaluate((id) => void harness.stores.exports.getState().startExport(id), projectId);
@@ -101,7 +105,6 @@ test('a full quota, a crashed worker and a reload each fail the job and leave no
   await expect(page.getByText('That was interrupted.')).toBeVisible();
   await expect.poll(() => listVideoFiles(page)).toEqual([]);
 
-  await page.unrouteAll();
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByRole('button', { name: 'Download' })).toBeVisible();
 });

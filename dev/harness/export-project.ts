@@ -16,6 +16,8 @@ export async function exportProject(
     async (input) => {
       const { updateSettings, startExport } = harness.stores.exports.getState();
       updateSettings(input.settings);
+      // The app does this when a project opens.
+      await harness.services.videoWriter.prepare?.();
       const startTimeMs = performance.now();
       const job = await startExport(input.projectId);
       return { job, exportMs: performance.now() - startTimeMs };

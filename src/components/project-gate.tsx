@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { Project } from '@/core/project/schema';
 import type { ProjectReadFailure } from '@/db/projects';
 import { useNavigate } from '@/hooks/use-navigate';
+import { useServices } from '@/services/services-context';
 import { useStores } from '@/stores/stores-context';
 
 import { EmptyState } from './empty-state';
@@ -35,6 +36,7 @@ export function ProjectGate({
 }): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const { projects } = useStores();
+  const { videoWriter } = useServices();
   const { dismissTo } = useNavigate();
   const project = useStore(projects, (state) => state.projects[projectId]);
   const failure = useStore(projects, (state) => state.readFailures[projectId]);
@@ -42,6 +44,9 @@ export function ProjectGate({
   useEffect(() => {
     void projects.getState().loadProject(projectId);
   }, [projects, projectId]);
+
+  // An open project must stay exportable when the network drops.
+  useEffect(() => void videoWriter.prepare?.(), [videoWriter]);
 
   if (project?.id === projectId) return children(project);
   return (

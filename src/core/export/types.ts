@@ -37,6 +37,8 @@ export interface WriteVideoOptions {
 }
 
 export interface VideoWriter {
+  /** Loads what an export would fetch from the network. Never rejects. */
+  prepare?(): Promise<void>;
   canEncode(settings: EncoderSettings): Promise<boolean>;
   /** Draws and encodes only. The caller deletes the file after a rejection. */
   writeVideo(plan: ExportPlan, options: WriteVideoOptions): Promise<void>;

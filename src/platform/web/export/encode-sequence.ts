@@ -1,5 +1,5 @@
 import { encodeStills } from '@/core/export/encode-stills';
-import type { ExportPlan } from '@/core/export/types';
+import type { ExportPlan, WriteVideoOptions } from '@/core/export/types';
 
 import { decodePhotoNearSize } from '../decode-photo';
 import { createCanvasRasterizer } from '../scene/canvas-rasterizer';
@@ -13,10 +13,10 @@ export async function encodeSequence(
   plan: ExportPlan,
   config: EncoderConfig,
   mp4Writer: Mp4Writer,
-  onProgress: (fraction: number) => void,
+  { signal, onProgress }: Omit<WriteVideoOptions, 'fileName'>,
 ): Promise<void> {
   // For Annex B packets the muxer builds the description, which is malformed in Firefox.
-  const encoder = createStillEncoder({ ...config, avc: { format: 'annexb' } });
+  const encoder = createStillEncoder({ ...config, avc: { format: 'annexb' } }, signal);
   const planes = new Uint8Array(config.width * config.height * 1.5);
   let framesSinceKeyFrame = Infinity;
 
@@ -27,6 +27,7 @@ export async function encodeSequence(
 
   await encodeStills(plan, {
     rasterizer: createCanvasRasterizer(decodePhotoNearSize),
+    signal,
     onProgress,
     async appendFrames(pixels, frameCount) {
       const isKeyFrame = framesSinceKeyFrame > KEY_FRAME_COST;

@@ -1,8 +1,9 @@
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 
 import { getFrameCount } from '@/core/export/slots';
 import type { ExportPlan } from '@/core/export/types';
 
+import { loadSceneFonts } from '../scene/canvas-fonts';
 import { exposeWorkerApi } from '../workers/expose-worker-api';
 import { encodeSequence } from './encode-sequence';
 import type { EncoderConfig } from './encoder-config';
@@ -24,10 +25,12 @@ export interface OutputRequest {
 interface Output extends OutputRequest {
   readonly mp4Writer: Mp4Writer;
   readonly slotWriter: SlotWriter;
+  readonly runExclusively: LimitFunction;
+  /** Aborts when the output is closed. */
+  readonly controller: AbortController;
   sceneEncoder?: Promise<SceneEncoder>;
 }
 
-const runExclusively = pLimit(1);
 const openFiles: SyncFile[] = [];
 let currentOutput: Output | undefined;
 
@@ -36,9 +39,9 @@ function getOutput(): Output {
   return currentOutput;
 }
 
-function getSceneEncoder(): Promise<SceneEncoder> {
-  const output = getOutput();
-  return (output.sceneEncoder ??= createSceneEncoder(output.plan, output.config));
+function getSceneEncoder(output: Output): Promise<SceneEncoder> {
+  const { plan, config, controller } = output;
+  return (output.sceneEncoder ??= createSceneEncoder(plan, config, controller.signal));
 }
 
 async function openFile(fileName: string): Promise<SyncFile> {
@@ -47,8 +50,9 @@ async function openFile(fileName: string): Promise<SyncFile> {
   return file;
 }
 
-/** A worker writes one file: with `addStill` and `writeSlots`, or with `encodeSequence`. */
+/** Writes one file at a time: with `addStill` and `writeSlots`, or with `encodeSequence`. */
 const api = {
+  loadSceneFonts,
   async openOutput(request: OutputRequest): Promise<void> {
     const { slots, settings } = request.plan;
     const videoFile = await openFile(request.fileName);
@@ -56,28 +60,39 @@ const api = {
     const mp4Writer = await createMp4Writer(videoFile, settings.fps, getFrameCount(slots));
     const segmentStore = createSegmentStore(segmentFile, SEGMENT_MEMORY_BYTE_COUNT);
     const slotWriter = createSlotWriter(slots, mp4Writer, segmentStore);
-    currentOutput = { ...request, mp4Writer, slotWriter };
+    currentOutput = {
+      ...request,
+      mp4Writer,
+      slotWriter,
+      runExclusively: pLimit(1),
+      controller: new AbortController(),
+    };
   },
   /** Starts the encoder while the first stills are drawn. */
   async prepareEncoder(): Promise<void> {
-    await getSceneEncoder();
+    await getSceneEncoder(getOutput());
   },
   async addStill(sceneIndex: number, still: VideoFrame): Promise<void> {
     try {
-      const encodedScene = await runExclusively(await getSceneEncoder(), sceneIndex, still);
-      getOutput().slotWriter.addScene(encodedScene);
+      const output = getOutput();
+      const encodeScene = await getSceneEncoder(output);
+      output.slotWriter.addScene(await output.runExclusively(encodeScene, sceneIndex, still));
     } finally {
       still.close();
     }
   },
   writeSlots: () => getOutput().slotWriter.writeSlots(),
   encodeSequence(onProgress: (fraction: number) => void): Promise<void> {
-    const { plan, config, mp4Writer } = getOutput();
-    return encodeSequence(plan, config, mp4Writer, onProgress);
+    const { plan, config, mp4Writer, controller } = getOutput();
+    return encodeSequence(plan, config, mp4Writer, { signal: controller.signal, onProgress });
   },
   finalize: () => getOutput().mp4Writer.finalize(),
-  /** Terminating the worker would release the files' locks only after an unknown delay. */
-  closeFiles: () => openFiles.splice(0).forEach((file) => file.close()),
+  /** Releases the encoder and the files' locks. Calls in progress reject. */
+  closeOutput(): void {
+    currentOutput?.controller.abort();
+    currentOutput = undefined;
+    for (const file of openFiles.splice(0)) file.close();
+  },
 };
 
 export type EncoderApi = typeof api;

@@ -30,6 +30,7 @@ export type SceneEncoder = (sceneIndex: number, still: VideoFrame) => Promise<En
 export async function createSceneEncoder(
   { scenes, slots }: ExportPlan,
   config: EncoderConfig,
+  signal: AbortSignal,
 ): Promise<SceneEncoder> {
   const { width, height, framerate } = config;
   const frameCountsByScene = scenes.map((): number[] => []);
@@ -44,7 +45,7 @@ export async function createSceneEncoder(
   let bitrate = Math.round(
     Math.min(MAX_REQUESTED_BITRATE, (slotBitCount * framerate) / KEY_FRAME_COST),
   );
-  const encoder = createStillEncoder({ ...config, bitrate });
+  const encoder = createStillEncoder({ ...config, bitrate }, signal);
   const getParameterSets = () =>
     parseParameterSets(getDescriptionBytes(encoder.getDecoderConfig()));
 

@@ -35,8 +35,8 @@ export function getDescriptionBytes({
     : new Uint8Array(description);
 }
 
-/** Wraps a VideoEncoder that lives as long as its worker. */
-export function createStillEncoder(config: EncoderConfig): StillEncoder {
+/** Wraps a VideoEncoder, which is closed when `signal` aborts. */
+export function createStillEncoder(config: EncoderConfig, signal: AbortSignal): StillEncoder {
   const frameDurationUs = 1e6 / config.framerate;
   const packets: VideoPacket[] = [];
   let decoderConfig: VideoDecoderConfig | undefined;
@@ -61,6 +61,11 @@ export function createStillEncoder(config: EncoderConfig): StillEncoder {
     },
   });
   encoder.addEventListener('dequeue', () => resumeQueueing?.());
+  signal.addEventListener('abort', () => {
+    failure = new AppError('aborted', 'encoder was closed');
+    if (encoder.state !== 'closed') encoder.close();
+    resumeQueueing?.();
+  });
   encoder.configure(config);
 
   return {

@@ -11,6 +11,8 @@ export interface WorkerPool<Api> {
    * `workerCrashed` when that worker fails to load or throws outside a call.
    */
   runTask<Result>(task: (api: Remote<Api>) => Promise<Result>): Promise<Result>;
+  /** Calls each started worker, busy or idle, and ignores the results. */
+  notifyWorkers(call: (api: Remote<Api>) => Promise<void>): void;
   /** Rejects running and queued tasks with `aborted`. A later task starts a new worker. */
   terminateWorkers(): void;
 }
@@ -68,6 +70,7 @@ export function createWorkerPool<Api>(createWorker: () => Worker, size: number):
         }
       });
     },
+    notifyWorkers: (call) => void Promise.allSettled([...workers].map(({ api }) => call(api))),
     terminateWorkers() {
       generation += 1;
       for (const pooledWorker of workers) {
