@@ -29,8 +29,9 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--sources", type=Path, default=Path("sources.json"))
     parser.add_argument("--backbone", type=Path, default=Path("nsfwjs-4.3.0.tgz"))
     parser.add_argument("--checkpoint-directory", type=Path, default=Path("checkpoints"))
-    parser.add_argument("--step-count", type=int, default=18_500)
-    parser.add_argument("--thread-count", type=int, default=2)
+    parser.add_argument("--step-count", type=int, default=17_000, help="length of the schedule")
+    parser.add_argument("--stop-step", type=int, help="defaults to --step-count")
+    parser.add_argument("--thread-count", type=int, default=1)
     parser.add_argument("--seed", type=int, default=0)
     return parser.parse_args()
 
@@ -67,7 +68,8 @@ def main() -> None:
     checkpoints = list_checkpoints(arguments.checkpoint_directory)
     step = restore_checkpoint(checkpoints[-1], model, optimizer) if checkpoints else 0
 
-    sample_indices = range(step * BATCH_SIZE, arguments.step_count * BATCH_SIZE)
+    stop_step = min(arguments.stop_step or arguments.step_count, arguments.step_count)
+    sample_indices = range(step * BATCH_SIZE, stop_step * BATCH_SIZE)
     mean_losses: defaultdict[str, float] = defaultdict(float)
     start_time = time.monotonic()
     for features, batch in create_loader(model, dataset, sample_indices):
@@ -82,7 +84,7 @@ def main() -> None:
             summary = " ".join(f"{name} {loss:.3f}" for name, loss in mean_losses.items())
             print(f"step {step} {summary} {time.monotonic() - start_time:.0f} s", flush=True)
             mean_losses.clear()
-        if step % CHECKPOINT_INTERVAL == 0 or step == arguments.step_count:
+        if step % CHECKPOINT_INTERVAL == 0 or step == stop_step:
             save_checkpoint(arguments.checkpoint_directory, step, model, optimizer)
 
 
