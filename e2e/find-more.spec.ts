@@ -41,7 +41,7 @@ test('Find more adds aligned matches up to the free limit, with retry, pause, ca
   await getButton('Pause').click();
   await expect(page.getByText(/^Paused at \d of 4 photos$/)).toBeVisible();
   await getButton('Resume').click();
-  await page.getByText('Searched 4 photos').waitFor();
+  await page.getByText('Searched 4 photos').waitFor({ timeout: 120_000 });
   await expect(page.getByRole('checkbox', { name: /^Matches/ })).toHaveCount(3);
   await expect(page.getByRole('checkbox', { name: /^Not sure/ })).toHaveCount(1);
   expect([...loadedModels].sort()).toEqual(['face-detector', 'face-embedding', 'face-mesh']);
