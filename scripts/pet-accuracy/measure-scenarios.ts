@@ -53,7 +53,8 @@ function createScenarios(
   outputDirectory: string,
 ): Record<string, (() => Promise<Trial>)[]> {
   const { joinPhotos, rotatePhoto, shrinkPhoto, varyPhoto } = createPhotoComposer(outputDirectory);
-  const getOtherPet = (index: number) => pets[(index + 1 + ((index * 37) % (pets.length - 1))) % pets.length]!;
+  const getOtherPet = (index: number) =>
+    pets[(index + 1 + ((index * 37) % (pets.length - 1))) % pets.length]!;
   return {
     portrait: people.map((photo) => async () => ({ photo, isSubjectAbsent: true })),
     onePet: pets.map((photo) => async () => ({ photo })),

@@ -23,7 +23,7 @@ const THOROUGH_PLAN: SearchPlan = {
   isExhaustive: true,
 };
 
-const getProminence = ({ score, size }: PetHead) => score ** 3 * size;
+const getProminence = ({ score, size }: PetHead) => score ** 6 * size;
 
 export function createPetDetector(context: ModelContext): SubjectDetector {
   return async ({ effort }, loadPhoto) => {

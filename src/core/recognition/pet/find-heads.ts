@@ -1,51 +1,73 @@
 import { getDistance, getMidpoint } from '../../geometry/point';
 import type { RasterImage } from '../../scene/rasterizer';
-import type { ModelContext } from '../person/detect-face-boxes';
-import { CONFIDENCE_THRESHOLD } from '../types';
-import { isHumanFace } from './human-face-veto';
-import { getHeadConfidence } from './pet-candidate';
+import type { FaceBox, ModelContext } from '../person/detect-face-boxes';
+import { findHumanFace } from './human-face-veto';
+import { hasReliableEyes } from './pet-candidate';
 import type { PetHead } from './pet-model';
 import { proposeHeads, type Search } from './propose-heads';
-import { type RefinedHead, refineHead } from './refine-head';
+import { type RefinedHead, refineEyes, refineHead } from './refine-head';
+import { measureContextScore } from './verify-head';
 
-const MIN_HEAD_SCORE = 0.3;
+const MIN_HEAD_SCORE = 0.48;
+/** Applies beside a better head or a person, where a weak head is nearly always false. */
+const MIN_FURTHER_HEAD_SCORE = 0.64;
+/** Applies once the photo has a reliable head or a person. */
+const MIN_FURTHER_PROPOSAL_SCORE = 0.3;
 const DUPLICATE_DISTANCE_IN_HEAD_SIZES = 0.45;
 
 export interface SearchPlan {
   readonly searches: readonly Search[];
-  /** False ends the plan after the first search that gives a confident head. */
+  /** False ends the plan after the first search that gives a head with reliable eyes. */
   readonly isExhaustive: boolean;
 }
 
-function isSameHead(first: PetHead, second: PetHead): boolean {
+function isSameHead(first: FaceBox, second: FaceBox): boolean {
   const distance = getDistance(getMidpoint(...first.eyes), getMidpoint(...second.eyes));
   return distance < DUPLICATE_DISTANCE_IN_HEAD_SIZES * Math.max(first.size, second.size);
 }
 
-const isConfident = (head: RefinedHead) => getHeadConfidence(head) >= CONFIDENCE_THRESHOLD;
+/** Returns the refined head, scored in both its own crop and its context, or null if it is weak. */
+async function examineProposal(
+  context: ModelContext,
+  image: RasterImage,
+  proposal: PetHead,
+): Promise<RefinedHead | null> {
+  const head = await refineHead(context, image, proposal);
+  if (head.score < MIN_HEAD_SCORE) return null;
+  const score = Math.sqrt(head.score * (await measureContextScore(context, image, head)));
+  return score < MIN_HEAD_SCORE ? null : { ...head, score };
+}
 
-/** Returns the distinct pet heads in `image`, in no particular order. */
+/** Returns the distinct pet heads in `image`, best first. */
 export async function findHeads(
   context: ModelContext,
   image: RasterImage,
   { searches, isExhaustive }: SearchPlan,
 ): Promise<RefinedHead[]> {
   let heads: RefinedHead[] = [];
-  const humanFaces: PetHead[] = [];
+  const humanFaces: FaceBox[] = [];
   for (const search of searches) {
     for (const proposal of await proposeHeads(context, image, search)) {
-      const resolvedHeads = [...heads.filter(isConfident), ...humanFaces];
+      const resolvedHeads = [...heads.filter(hasReliableEyes), ...humanFaces];
+      if (resolvedHeads.length > 0 && proposal.score < MIN_FURTHER_PROPOSAL_SCORE) break;
       if (resolvedHeads.some((other) => isSameHead(proposal, other))) continue;
 
-      const head = await refineHead(context, image, proposal);
+      const head = await examineProposal(context, image, proposal);
+      if (!head || humanFaces.some((face) => isSameHead(head, face))) continue;
       const duplicates = heads.filter((other) => isSameHead(head, other));
-      if (head.score < Math.max(MIN_HEAD_SCORE, ...duplicates.map(({ score }) => score))) continue;
+      if (duplicates.some(({ score }) => score >= head.score)) continue;
 
       heads = heads.filter((other) => !duplicates.includes(other));
-      if (await isHumanFace(context, image, head)) humanFaces.push(head);
-      else heads.push(head);
+      const humanFace = await findHumanFace(context, image, head);
+      if (humanFace) humanFaces.push(humanFace);
+      else heads.push(await refineEyes(context, image, head));
     }
-    if (!isExhaustive && heads.some(isConfident)) break;
+    if (!isExhaustive && heads.some(hasReliableEyes)) break;
   }
-  return heads;
+  return heads
+    .sort((first, second) => second.score - first.score)
+    .filter(
+      ({ score }, index) =>
+        score >= MIN_FURTHER_HEAD_SCORE || (index === 0 && humanFaces.length === 0),
+    );
 }

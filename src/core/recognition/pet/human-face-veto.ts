@@ -1,23 +1,39 @@
-import { getAngle, getDistance, getMidpoint } from '../../geometry/point';
+import { getDistance } from '../../geometry/point';
 import type { RasterImage } from '../../scene/rasterizer';
-import { detectFaceBoxes, type ModelContext } from '../person/detect-face-boxes';
-import type { PetHead } from './pet-model';
+import type { CropRegion } from '../crop';
+import { detectFaceBoxes, type FaceBox, type ModelContext } from '../person/detect-face-boxes';
+import { getHeadRegion, type PetHead } from './pet-model';
 
 const CROP_MARGIN = 2.6;
 const MIN_FACE_SCORE = 0.5;
-const MAX_OFFSET_IN_FACE_SIZES = 0.6;
+/** The face detector also responds to some pets, so a high pet score raises its threshold. */
+const PET_SCORE_MARGIN = 0.12;
+/** A weaker head can be part of a face, such as an eye, whose crop shows too little of it. */
+const MIN_WHOLE_HEAD_SCORE = 0.78;
+const MAX_OFFSET_IN_FACE_SIZES = 0.7;
 
-/** Whether the face detector finds a person at `head` with a higher score than the pet model's. */
-export async function isHumanFace(
+/** Returns the human face that the pet model took for `head`, or null when `head` is no person. */
+export async function findHumanFace(
   context: ModelContext,
   image: RasterImage,
   head: PetHead,
-): Promise<boolean> {
-  const center = getMidpoint(...head.eyes);
-  const side = head.size * CROP_MARGIN;
-  const region = { center, width: side, height: side, angle: getAngle(...head.eyes) };
-  const faces = await detectFaceBoxes(context, image, region, Math.max(MIN_FACE_SCORE, head.score));
-  return faces.some(
-    (face) => getDistance(face.center, center) < MAX_OFFSET_IN_FACE_SIZES * face.size,
-  );
+): Promise<FaceBox | null> {
+  const headRegion = getHeadRegion(head, CROP_MARGIN);
+  const side = Math.max(image.width, image.height);
+  const photoRegion: CropRegion = {
+    center: [image.width / 2, image.height / 2],
+    width: side,
+    height: side,
+    angle: 0,
+  };
+  const minScore = Math.max(MIN_FACE_SCORE, head.score - PET_SCORE_MARGIN);
+  const regions = head.score < MIN_WHOLE_HEAD_SCORE ? [headRegion, photoRegion] : [headRegion];
+  for (const region of regions) {
+    const face = (await detectFaceBoxes(context, image, region, minScore)).find(
+      ({ center, size }) =>
+        getDistance(center, headRegion.center) < MAX_OFFSET_IN_FACE_SIZES * size,
+    );
+    if (face) return face;
+  }
+  return null;
 }

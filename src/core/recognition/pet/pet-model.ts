@@ -1,4 +1,5 @@
 import { transformPoint } from '../../geometry/matrix';
+import { getAngle, getMidpoint } from '../../geometry/point';
 import type { Point, Size } from '../../geometry/types';
 import type { RasterImage } from '../../scene/rasterizer';
 import { type CropRegion, getCropMatrix, renderCrop } from '../crop';
@@ -27,6 +28,12 @@ export interface ViewResult {
 }
 
 export const INPUT_ALIGNMENT = 32;
+
+/** Returns the levelled square of `margin` head sizes that is centred between the eyes. */
+export function getHeadRegion({ eyes, size }: PetHead, margin: number): CropRegion {
+  const side = size * margin;
+  return { center: getMidpoint(...eyes), width: side, height: side, angle: getAngle(...eyes) };
+}
 
 /** Returns one result for each view. training/pet_training/graph.py defines the tensors. */
 export async function runPetModel(

@@ -11,17 +11,17 @@ export interface Search {
 }
 
 export const SCREENING_SEARCH: Search = { longSide: 192, quarterTurnCount: 0, minScore: 0.2 };
-export const PRIMARY_SEARCH: Search = { longSide: 288, quarterTurnCount: 0, minScore: 0.12 };
+export const PRIMARY_SEARCH: Search = { longSide: 256, quarterTurnCount: 0, minScore: 0.2 };
 
 /** For a close-up, a distant pet, and a sideways or upside-down one. */
 export const FALLBACK_SEARCHES: readonly Search[] = [
-  { longSide: 128, quarterTurnCount: 0, minScore: 0.12 },
-  { longSide: 224, quarterTurnCount: 1, minScore: 0.25 },
-  { longSide: 224, quarterTurnCount: 3, minScore: 0.25 },
-  { longSide: 608, quarterTurnCount: 0, minScore: 0.25 },
+  { longSide: 128, quarterTurnCount: 0, minScore: 0.2 },
+  { longSide: 224, quarterTurnCount: 1, minScore: 0.3 },
+  { longSide: 224, quarterTurnCount: 3, minScore: 0.3 },
+  { longSide: 576, quarterTurnCount: 0, minScore: 0.35 },
 ];
 
-export const THOROUGH_SEARCH: Search = { longSide: 1024, quarterTurnCount: 0, minScore: 0.3 };
+export const THOROUGH_SEARCH: Search = { longSide: 896, quarterTurnCount: 0, minScore: 0.45 };
 
 function createPass({ width, height }: Size, { longSide, quarterTurnCount }: Search): ModelPass {
   const scale = longSide / Math.max(width, height);

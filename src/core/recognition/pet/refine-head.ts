@@ -1,12 +1,12 @@
-import { getAngle, getDistance, getMidpoint } from '../../geometry/point';
+import { getDistance, getMidpoint } from '../../geometry/point';
 import type { RasterImage } from '../../scene/rasterizer';
 import type { CropRegion } from '../crop';
 import type { ModelContext } from '../person/detect-face-boxes';
-import { type PetHead, runPetModel } from './pet-model';
+import { getHeadRegion, type PetHead, runPetModel } from './pet-model';
 
 export interface RefinedHead extends PetHead {
-  /** Mean distance between the eyes found in a crop and in its mirror, over the eye distance. */
-  readonly mirrorError: number;
+  /** Distance between the eyes found in two views, such as a crop and its mirror image. */
+  readonly eyeDisagreement: number;
   /** Of unit length. */
   readonly embedding: Float32Array;
 }
@@ -14,17 +14,12 @@ export interface RefinedHead extends PetHead {
 const INPUT_SIZE = { width: 128, height: 128 };
 /** Side of the crop in head sizes, as in training. */
 const CROP_MARGIN = 1.5;
+const EYE_CROP_MARGIN = 1;
+const MAX_EYE_CORRECTION = 0.2;
 const CENTER_PRIOR_SIGMA = 0.2;
 const MAX_PASS_COUNT = 3;
-const MIN_SCORE_TO_CONTINUE = 0.15;
-/** The model can read an upside-down head as upright, with a lower score than this. */
-const MIN_UPRIGHT_SCORE = 0.7;
+const MIN_SCORE_TO_CONTINUE = 0.3;
 const CONVERGENCE = { angle: 0.15, logScale: 0.15, shift: 0.06 };
-
-function getHeadRegion({ eyes, size }: PetHead): CropRegion {
-  const side = size * CROP_MARGIN;
-  return { center: getMidpoint(...eyes), width: side, height: side, angle: getAngle(...eyes) };
-}
 
 function isSameRegion(first: CropRegion, second: CropRegion): boolean {
   return (
@@ -43,6 +38,12 @@ function selectCentralHead(heads: readonly PetHead[], region: CropRegion): PetHe
   return heads.reduce((best, head) => (getWeight(head) > getWeight(best) ? head : best));
 }
 
+/** Returns the mean distance between corresponding eyes, over the mean eye distance. */
+function getEyeDisagreement({ eyes: first }: PetHead, { eyes: second }: PetHead): number {
+  const distanceSum = getDistance(first[0], second[0]) + getDistance(first[1], second[1]);
+  return distanceSum / Math.max(1, getDistance(...first) + getDistance(...second));
+}
+
 /** Averages the results for `region` and for its mirror image. */
 async function measureHead(
   context: ModelContext,
@@ -57,7 +58,6 @@ async function measureHead(
   const direct = selectCentralHead(directView!.heads, region);
   const mirrored = selectCentralHead(mirroredView!.heads, region);
   const getEye = (index: 0 | 1) => getMidpoint(direct.eyes[index], mirrored.eyes[index]);
-  const getEyeError = (index: 0 | 1) => getDistance(direct.eyes[index], mirrored.eyes[index]);
   const sum = directView!.embedding.map((value, index) => value + mirroredView!.embedding[index]!);
   const norm = Math.hypot(...sum);
   return {
@@ -67,40 +67,36 @@ async function measureHead(
     size: (direct.size + mirrored.size) / 2,
     center: getMidpoint(direct.center, mirrored.center),
     eyes: [getEye(0), getEye(1)],
-    mirrorError:
-      (getEyeError(0) + getEyeError(1)) / (2 * Math.max(1, getDistance(getEye(0), getEye(1)))),
+    eyeDisagreement: getEyeDisagreement(direct, mirrored),
     embedding: sum.map((value) => value / norm),
   };
 }
 
 /** Repeats the measurement on a levelled crop of the previous result until the crop is stable. */
-async function convergeOnHead(
-  context: ModelContext,
-  image: RasterImage,
-  region: CropRegion,
-  remainingPassCount = MAX_PASS_COUNT,
-): Promise<RefinedHead> {
-  const head = await measureHead(context, image, region);
-  const nextRegion = getHeadRegion(head);
-  const isFinal =
-    remainingPassCount === 1 ||
-    head.score < MIN_SCORE_TO_CONTINUE ||
-    isSameRegion(region, nextRegion);
-  return isFinal ? head : convergeOnHead(context, image, nextRegion, remainingPassCount - 1);
-}
-
 export async function refineHead(
   context: ModelContext,
   image: RasterImage,
-  proposal: PetHead,
+  estimate: PetHead,
+  remainingPassCount = MAX_PASS_COUNT,
 ): Promise<RefinedHead> {
-  const head = await convergeOnHead(context, image, getHeadRegion(proposal));
-  if (head.score < MIN_SCORE_TO_CONTINUE || head.score >= MIN_UPRIGHT_SCORE) return head;
+  const region = getHeadRegion(estimate, CROP_MARGIN);
+  const head = await measureHead(context, image, region);
+  const isFinal =
+    remainingPassCount === 1 ||
+    head.score < MIN_SCORE_TO_CONTINUE ||
+    isSameRegion(region, getHeadRegion(head, CROP_MARGIN));
+  return isFinal ? head : refineHead(context, image, head, remainingPassCount - 1);
+}
 
-  const region = getHeadRegion({ ...head, eyes: [head.eyes[1], head.eyes[0]] });
-  const [view] = await runPetModel(context, image, { region, inputSize: INPUT_SIZE });
-  const inverted = selectCentralHead(view!.heads, region);
-  if (inverted.score <= head.score) return head;
-  const alternative = await convergeOnHead(context, image, getHeadRegion(inverted));
-  return alternative.score > head.score ? alternative : head;
+/** Locates the eyes again in a tight crop, which is more precise but less robust. */
+export async function refineEyes(
+  context: ModelContext,
+  image: RasterImage,
+  head: RefinedHead,
+): Promise<RefinedHead> {
+  const closeUp = await measureHead(context, image, getHeadRegion(head, EYE_CROP_MARGIN));
+  const correction = getEyeDisagreement(head, closeUp);
+  return correction <= MAX_EYE_CORRECTION
+    ? { ...head, eyes: closeUp.eyes }
+    : { ...head, eyeDisagreement: correction };
 }
