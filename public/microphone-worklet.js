@@ -1,4 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor, sampleRate */
 // Metro cannot bundle an AudioWorklet module, so this file is served as it is.
 
 const BUFFER_SECONDS = 0.1;

@@ -34,6 +34,7 @@ class InferenceGraph(nn.Module):
         H and W are multiples of 32. Returns the fields of `Heads` as [V * N, MAX_HEAD_COUNT, 10],
         in unmirrored pixels, and the embeddings [V * N, EMBEDDING_SIZE].
         """
+        mirror_flags = mirror_flags.long()
         views = torch.stack([image, image.flip(2)]).index_select(0, mirror_flags)
         pixels = convert_to_input(views.flatten(0, 1))[:, :3]
         features = self.model.extract_features(self.model.run_first_stage(pixels))
@@ -50,7 +51,7 @@ def write_onnx(graph: InferenceGraph, output_path: Path) -> None:
     image = torch.zeros(1, SAMPLE_SIZE, SAMPLE_SIZE, 4, dtype=torch.uint8)
     torch.onnx.export(
         graph.eval(),
-        (image, torch.tensor([0, 1], dtype=torch.int32)),
+        (image, torch.tensor([0, 1], dtype=torch.uint8)),
         str(output_path),
         input_names=["pixels", "mirrorFlags"],
         output_names=["heads", "embeddings"],

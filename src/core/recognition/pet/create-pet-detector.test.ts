@@ -9,6 +9,7 @@ import {
   type SampleAlbumId,
   type SamplePhoto,
 } from '../../../../dev/samples/sample-manifest';
+import { createMemoryCacheStore } from '../../../../dev/testing/memory-cache-store';
 import {
   createPhotoComposer,
   getEyeError,
@@ -35,7 +36,8 @@ async function detectPets(
   effort: DetectionRequest['effort'] = 'standard',
 ) {
   const request = { assetId: file, subjectType: 'pet', subjectText: null, effort } as const;
-  return (await createSubjectRecognizer(context).detect(request)).candidates;
+  const recognizer = createSubjectRecognizer({ ...context, cacheStore: createMemoryCacheStore() });
+  return (await recognizer.detect(request)).candidates;
 }
 
 async function expectOneCat(photo: LabelledPhoto) {

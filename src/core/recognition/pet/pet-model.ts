@@ -44,7 +44,7 @@ export async function runPetModel(
   const mirrorFlags = includesMirror ? [0, 1] : [0];
   const outputs = await modelRuntime.runModel('pet', {
     pixels: await renderCrop(rasterizer, image, region, inputSize),
-    mirrorFlags: { data: Int32Array.from(mirrorFlags), dims: [mirrorFlags.length] },
+    mirrorFlags: { data: Uint8Array.from(mirrorFlags), dims: [mirrorFlags.length] },
   });
   const heads = getOutput(outputs, 'heads');
   const embeddings = getOutput(outputs, 'embeddings');
