@@ -123,9 +123,11 @@ describe('the text detector', () => {
     expect(decodePhoto).not.toHaveBeenCalled();
   });
 
-  it('screens out a photo without text with one detector run', async () => {
+  it('screens out a photo without text with one detector run for all words', async () => {
     const runModel = jest.spyOn(context.modelRuntime, 'runModel');
-    expect(await detectText(await drawPhoto([]), 'cafe', 'screening')).toEqual([]);
+    const blankPhoto = await drawPhoto([]);
+    expect(await detectText(blankPhoto, 'cafe', 'screening')).toEqual([]);
+    expect(await detectText(blankPhoto, 'hotel', 'screening')).toEqual([]);
     expect(runModel.mock.calls.map(([name]) => name)).toEqual(['textDetector']);
     await expectAligned(await drawPhoto([{ text: 'Cafe' }]), 'cafe', 'screening');
   });

@@ -24,7 +24,9 @@ function createCandidate({ region, text, confidence }: Word, imageSize: Size): C
 
 async function containsText(thumbnail: PhotoReader): Promise<boolean> {
   const pass = createPass(thumbnail.imageSize, THUMBNAIL_SIZE, HIGH_CONTRAST);
-  return (await thumbnail.detectRegions(pass)).length > 0;
+  const regions = await thumbnail.detectRegions(pass);
+  await thumbnail.saveReading();
+  return regions.length > 0;
 }
 
 async function findWords(reader: PhotoReader, text: string, isThorough: boolean): Promise<Word[]> {
