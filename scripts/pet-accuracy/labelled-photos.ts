@@ -54,7 +54,7 @@ export function createPhotoComposer(outputDirectory: string) {
         sharp(photo.file)
           .resize(Math.round(photo.width * 0.88), photo.height, { fit: 'fill' })
           .flop()
-          .linear([0.85, 0.78, 0.7], [0, 0, 0]),
+          .linear(0.75, 0),
         ([x, y]) => [1 - x, y],
       ),
 

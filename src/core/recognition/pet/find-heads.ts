@@ -9,10 +9,9 @@ import { type RefinedHead, refineEyes, refineHead } from './refine-head';
 import { measureContextScore } from './verify-head';
 
 const MIN_HEAD_SCORE = 0.48;
-/** Applies beside a better head or a person, where a weak head is nearly always false. */
-const MIN_FURTHER_HEAD_SCORE = 0.64;
-/** Applies once the photo has a reliable head or a person. */
-const MIN_FURTHER_PROPOSAL_SCORE = 0.3;
+/** A weaker head is nearly always false when it is small, or beside a better head or a person. */
+const MIN_STRONG_HEAD_SCORE = 0.64;
+const MIN_WEAK_HEAD_SIZE_RATIO = 0.12;
 const DUPLICATE_DISTANCE_IN_HEAD_SIZES = 0.45;
 
 export interface SearchPlan {
@@ -49,7 +48,6 @@ export async function findHeads(
   for (const search of searches) {
     for (const proposal of await proposeHeads(context, image, search)) {
       const resolvedHeads = [...heads.filter(hasReliableEyes), ...humanFaces];
-      if (resolvedHeads.length > 0 && proposal.score < MIN_FURTHER_PROPOSAL_SCORE) break;
       if (resolvedHeads.some((other) => isSameHead(proposal, other))) continue;
 
       const head = await examineProposal(context, image, proposal);
@@ -64,10 +62,12 @@ export async function findHeads(
     }
     if (!isExhaustive && heads.some(hasReliableEyes)) break;
   }
+  const minWeakHeadSize = MIN_WEAK_HEAD_SIZE_RATIO * Math.max(image.width, image.height);
   return heads
     .sort((first, second) => second.score - first.score)
     .filter(
-      ({ score }, index) =>
-        score >= MIN_FURTHER_HEAD_SCORE || (index === 0 && humanFaces.length === 0),
+      ({ score, size }, index) =>
+        score >= MIN_STRONG_HEAD_SCORE ||
+        (index === 0 && humanFaces.length === 0 && size >= minWeakHeadSize),
     );
 }

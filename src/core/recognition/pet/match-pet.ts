@@ -6,7 +6,7 @@ import {
 } from '../types';
 import { type ConfidenceScale, mapToConfidence } from './confidence-scale';
 
-const SIMILARITY_SCALE: ConfidenceScale = { threshold: 0.3, certain: 1 };
+const SIMILARITY_SCALE: ConfidenceScale = { threshold: 0.35, certain: 1 };
 /** The lead over the second most similar animal in the photo. */
 const MARGIN_SCALE: ConfidenceScale = { threshold: 0.15, certain: 0.4 };
 /** The lead over the animals that were seen beside the subject in the reference photos. */

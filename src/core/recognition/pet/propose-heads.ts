@@ -5,26 +5,31 @@ import { INPUT_ALIGNMENT, type ModelPass, type PetHead, runPetModel } from './pe
 
 /** One run on the whole photo. The model finds heads of about 20 to 180 input pixels. */
 export interface Search {
-  readonly longSide: number;
+  /** Geometric mean of the input's sides, so that the cost is equal for every aspect ratio. */
+  readonly meanSide: number;
   readonly quarterTurnCount: number;
   readonly minScore: number;
 }
 
-export const SCREENING_SEARCH: Search = { longSide: 192, quarterTurnCount: 0, minScore: 0.2 };
-export const PRIMARY_SEARCH: Search = { longSide: 256, quarterTurnCount: 0, minScore: 0.2 };
+export const SCREENING_SEARCH: Search = { meanSide: 166, quarterTurnCount: 0, minScore: 0.2 };
+export const PRIMARY_SEARCH: Search = { meanSide: 249, quarterTurnCount: 0, minScore: 0.2 };
 
 /** For a close-up, a distant pet, and a sideways or upside-down one. */
 export const FALLBACK_SEARCHES: readonly Search[] = [
-  { longSide: 128, quarterTurnCount: 0, minScore: 0.2 },
-  { longSide: 224, quarterTurnCount: 1, minScore: 0.3 },
-  { longSide: 224, quarterTurnCount: 3, minScore: 0.3 },
-  { longSide: 576, quarterTurnCount: 0, minScore: 0.35 },
+  { meanSide: 111, quarterTurnCount: 0, minScore: 0.2 },
+  { meanSide: 184, quarterTurnCount: 1, minScore: 0.3 },
+  { meanSide: 184, quarterTurnCount: 3, minScore: 0.3 },
+  { meanSide: 498, quarterTurnCount: 0, minScore: 0.35 },
 ];
 
-export const THOROUGH_SEARCH: Search = { longSide: 896, quarterTurnCount: 0, minScore: 0.45 };
+export const THOROUGH_SEARCH: Search = { meanSide: 776, quarterTurnCount: 0, minScore: 0.45 };
 
-function createPass({ width, height }: Size, { longSide, quarterTurnCount }: Search): ModelPass {
-  const scale = longSide / Math.max(width, height);
+/** Limits the long side of a panorama's input, in units of `meanSide`. */
+const MAX_ELONGATION = 2.5;
+
+function createPass({ width, height }: Size, { meanSide, quarterTurnCount }: Search): ModelPass {
+  const scale =
+    meanSide / Math.max(Math.sqrt(width * height), Math.max(width, height) / MAX_ELONGATION);
   const alignLength = (length: number) =>
     Math.max(1, Math.ceil(Math.round(length * scale) / INPUT_ALIGNMENT)) * INPUT_ALIGNMENT;
   const isSideways = quarterTurnCount % 2 === 1;
