@@ -61,7 +61,7 @@ test('two tabs edit one project without losing an edit, beside a corrupt and a n
 
 test('a project is edited and exported after the network drops', async ({ page, context }) => {
   await openSampleEditor(page, { photoCount: 2, settings: { aspect: '1:1', repeatCount: 1 } });
-  await page.evaluate(() => harness.services.videoWriter.prepare?.());
+  await page.evaluate(() => harness.services.videoWriter.prepare());
   await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await getRadio(page, 'Full beat').click();

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { KeyboardShortcuts } from './use-keyboard-shortcuts';
+import type { KeyboardShortcuts } from './keyboard-shortcuts';
 
 const TEXT_INPUT_SELECTOR = 'textarea, input:not([type=range], [type=checkbox], [type=color])';
 const ARROW_CONSUMER_SELECTOR = 'input, select, video, [role=slider], [role=radio]';

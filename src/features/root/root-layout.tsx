@@ -40,7 +40,8 @@ export function RootLayout(): ReactElement {
   }, [isReady]);
 
   // Undefined on phones.
-  if (globalThis.isSecureContext === false) return <InsecureOriginScreen />;
+  if ((globalThis as { isSecureContext?: boolean }).isSecureContext === false)
+    return <InsecureOriginScreen />;
   return (
     <GestureHandlerRootView>
       <ThemeProvider

@@ -1,5 +1,6 @@
 import type { Point } from '@/core/geometry/types';
-import { type KeyboardShortcuts, useKeyboardShortcuts } from '@/hooks/use-keyboard-shortcuts';
+import type { KeyboardShortcuts } from '@/hooks/keyboard-shortcuts';
+import { useKeyboardShortcuts } from '@/hooks/use-keyboard-shortcuts';
 
 import {
   type MarkerIndex,

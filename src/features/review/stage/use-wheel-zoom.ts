@@ -1,8 +1,6 @@
 import type { View } from 'react-native';
 
-import type { Point } from '@/core/geometry/types';
-
-export type ZoomHandler = (factor: number, focus: Point) => void;
+import type { ZoomHandler } from './zoom-handler';
 
 /** Phones zoom by pinching. */
 export function useWheelZoom(_view: View | null, _onZoom: ZoomHandler): void {}

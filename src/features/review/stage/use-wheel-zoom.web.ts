@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 
 import { clampNumber } from '@/core/math';
 
-import type { ZoomHandler } from './use-wheel-zoom';
+import type { ZoomHandler } from './zoom-handler';
 
 const WHEEL_ZOOM_RATE = 0.002;
 /** Browsers report a trackpad pinch as a wheel event with `ctrlKey` and small deltas. */

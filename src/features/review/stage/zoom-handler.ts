@@ -1,0 +1,3 @@
+import type { Point } from '@/core/geometry/types';
+
+export type ZoomHandler = (factor: number, focus: Point) => void;
