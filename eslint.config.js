@@ -49,6 +49,7 @@ module.exports = defineConfig([
     '**/.cache',
     '**/generated',
     'dev/public',
+    'tsconfig.*',
     'ios',
     'android',
   ]),

@@ -75,12 +75,10 @@ test('the preview equals the exported frames of seeded random projects that use 
   for (const [seed, settings] of PROJECTS.entries()) {
     const projectId = await createSampleProject(page, { photoCount: 3, settings });
     await page.evaluate((id) => {
-      harness.stores.projects
-        .getState()
-        .editProject(id, (project) => ({
-          ...project,
-          photos: project.photos.with(1, { ...project.photos[1], rotation: 90 }),
-        }));
+      harness.stores.projects.getState().editProject(id, (project) => ({
+        ...project,
+        photos: project.photos.with(1, { ...project.photos[1], rotation: 90 }),
+      }));
     }, projectId);
     const { videoPath } = await exportToFile(page, projectId, { resolution: 720 });
     const frames = decodeVideo(

@@ -2,9 +2,17 @@
 // Replaces the native side of libraries for the iOS and Android Jest projects.
 require('react-native-gesture-handler/jestSetup');
 
-jest.setTimeout(60_000);
+// With a cold cache, the first test of a preset also transforms React Native.
+jest.setTimeout(180_000);
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+// With Reduce Motion, previews start paused and do not render outside `act`.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
