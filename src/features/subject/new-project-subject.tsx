@@ -10,7 +10,7 @@ import { useStores } from '@/stores/stores-context';
 import { describeError } from '@/utils/describe-error';
 
 import { openManualReview } from './open-manual-review';
-import { suggestProjectName } from './project-name';
+import { createUniqueName, suggestProjectName } from './project-name';
 import { type SubjectChoice, SubjectChooser } from './subject-chooser';
 
 /** Creates a project from the loaded selection. */
@@ -28,7 +28,10 @@ export function NewProjectSubject(): ReactElement {
   async function createProject({ subject, manualPhotoIndex }: SubjectChoice): Promise<void> {
     const inputs = await readPhotoInputs(services, assets);
     if (isCreatedRef.current || !navigation.isFocused()) return;
-    const name = suggestProjectName(subject.subjectText, selection.getState());
+    const name = createUniqueName(
+      suggestProjectName(subject.subjectText, selection.getState()),
+      projects.getState().summaries.map((summary) => summary.name),
+    );
     const project = await projects.getState().createProject({ ...subject, name }, inputs);
     if (project === 'photoLimit') return push('/paywall?reason=photoLimit');
     isCreatedRef.current = true;

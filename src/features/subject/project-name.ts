@@ -24,3 +24,13 @@ export function suggestProjectName(
     ? formatDateRange(Math.min(...timesMs), Math.max(...timesMs))
     : 'New video';
 }
+
+/** Returns `name`, with the lowest numeric suffix from 2 if it is in `existingNames`. */
+export function createUniqueName(name: string, existingNames: readonly string[]): string {
+  let uniqueName = name;
+  for (let ordinal = 2; existingNames.includes(uniqueName); ordinal++) {
+    const suffix = ` ${ordinal}`;
+    uniqueName = name.slice(0, MAX_PROJECT_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return uniqueName;
+}
