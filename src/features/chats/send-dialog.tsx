@@ -77,7 +77,7 @@ export function SendDialog({ chatId, disabled, onClose }: SendDialogProps): Reac
                   {video.title}
                 </ThemedText>
                 <ThemedText variant="footnote" color="textSecondary">
-                  {size} · {date}
+                  {size} · {date.replaceAll(' ', '\u00A0')}
                 </ThemedText>
               </View>
               <Icon name="send" color="accentText" />

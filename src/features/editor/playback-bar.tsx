@@ -8,6 +8,7 @@ import { ThemedText } from '@/components/themed-text';
 import { Touchable } from '@/components/touchable';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { countPhotosByStatus } from '@/core/project/photos';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useNavigate } from '@/hooks/use-navigate';
 import { formatPreciseDuration } from '@/utils/format';
 
@@ -15,8 +16,12 @@ import type { EditorProps } from './editor-props';
 
 const TIME_STEP_MS = 50;
 
+interface ScrubberProps extends Pick<EditorProps, 'preview'> {
+  readonly isDurationVisible: boolean;
+}
+
 /** The only component that renders on the clock. */
-function Scrubber({ preview }: Pick<EditorProps, 'preview'>): ReactElement {
+function Scrubber({ preview, isDurationVisible }: ScrubberProps): ReactElement {
   const timeMs = useStore(
     preview,
     (state) => Math.floor(state.timeMs / TIME_STEP_MS) * TIME_STEP_MS,
@@ -42,7 +47,8 @@ function Scrubber({ preview }: Pick<EditorProps, 'preview'>): ReactElement {
         style={styles.scrubber}
       />
       <ThemedText variant="footnote" color="textSecondary" isTabular maxFontSizeMultiplier={1.2}>
-        {formatPreciseDuration(timeMs)} / {formatPreciseDuration(durationMs)}
+        {formatPreciseDuration(timeMs)}
+        {isDurationVisible && ` / ${formatPreciseDuration(durationMs)}`}
       </ThemedText>
     </>
   );
@@ -54,6 +60,7 @@ export function PlaybackBar({
   onPlay,
 }: EditorProps & { onPlay(): void }): ReactElement {
   const { push } = useNavigate();
+  const isCompact = useIsCompact('width');
   const isPlaying = useStore(preview, (state) => state.isPlaying);
   const counts = countPhotosByStatus(project.photos);
   const reviewCount = counts.needsReview + counts.failed;
@@ -76,7 +83,7 @@ export function PlaybackBar({
         onPress={isPlaying ? () => preview.getState().setPlaying(false) : startPlayback}
       />
       <IconButton icon="restart" label="Restart preview" size={36} onPress={restartPlayback} />
-      <Scrubber preview={preview} />
+      <Scrubber preview={preview} isDurationVisible={!isCompact || reviewCount === 0} />
       {reviewCount > 0 && (
         <Touchable
           onPress={() => push(`/project/${project.id}/review`)}
