@@ -7,9 +7,9 @@ import { describeError } from '@/utils/describe-error';
 import { useShowToast } from './use-show-toast';
 
 const WORDING = {
-  photos: { label: 'Save to Photos', successMessage: 'Saved to Photos' },
+  photos: { label: 'Save to Photos', successMessage: 'Saved to Photos.' },
   // A page is not told whether its download completes.
-  download: { label: 'Download', successMessage: 'Download started' },
+  download: { label: 'Download', successMessage: 'Download started.' },
 } as const;
 
 interface VideoSaver {

@@ -40,7 +40,7 @@ export function AccountDetails({ user, profile }: AccountDetailsProps): ReactEle
     const ownSends = sends.filter(({ senderId }) => senderId === user.id);
     await Promise.all(ownSends.map(({ copyId }) => discardSend(copyId)));
     await deleteAccount(services);
-    showToast('Your account was deleted');
+    showToast('Your account was deleted.');
   }
 
   return (

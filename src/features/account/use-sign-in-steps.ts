@@ -55,7 +55,7 @@ export function useSignInSteps(
   const { error: codeError, runRequest: resendCode } = useRequest(async () => {
     const recipient = chatSession.getState().user?.email ?? codeRecipient;
     await chatService.callFunction('requestSignInCode', { email: recipient });
-    showToast('Code sent');
+    showToast('Code sent.');
   });
 
   async function requestCode(nextStepName: StepName): Promise<void> {

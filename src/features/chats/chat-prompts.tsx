@@ -98,7 +98,7 @@ export function InvitePrompt({ chat, onClose }: InvitePromptProps): ReactElement
   async function inviteUser(text: string): Promise<void> {
     const handle = handleSchema.parse(text);
     await chatService.callFunction('inviteByHandle', { chatId: chat.id, handle });
-    showToast(`@${handle} was added`);
+    showToast(`@${handle} was added.`);
   }
 
   return (

@@ -43,7 +43,7 @@ export function PhotoChooser({ project, photos, onClose }: PhotoChooserProps): R
       .filter((id) => !selectedIds.includes(id));
     editWithUndoToast(
       (current) => skipPhotos(current, otherIds),
-      `${formatCount(otherIds.length, 'photo')} skipped`,
+      `${formatCount(otherIds.length, 'photo')} skipped.`,
     );
     onClose();
   }

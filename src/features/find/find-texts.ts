@@ -29,7 +29,7 @@ export function getSubjectTexts({ subjectType, subjectText }: RecognizableProjec
         ...titles,
         heading: 'Pets that look like yours',
         uncertainTitle: 'Looks similar',
-        uncertainHint: 'Closest first. Tick the ones that are yours.',
+        uncertainHint: 'Closest first. Select the ones that are yours.',
       };
   }
 }

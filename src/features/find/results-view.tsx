@@ -100,7 +100,7 @@ export function ResultsView({ project, search, onChangeScope }: ResultsViewProps
             label={
               selectedCount > 0
                 ? `Add ${formatCount(selectedCount, 'photo')}`
-                : 'Tick photos to add'
+                : 'Select photos to add'
             }
             disabled={selectedCount === 0}
             onPress={addSelection}

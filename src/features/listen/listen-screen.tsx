@@ -26,7 +26,7 @@ function ListenSession({ projectId }: { readonly projectId: string }): ReactElem
         project.timingMode === 'bpm' && project.bpm === bpm
           ? project
           : { ...project, timingMode: 'bpm', bpm },
-      `Tempo set to ${bpm} BPM`,
+      `Tempo set to ${bpm} BPM.`,
     );
     playHaptic('success');
     closeScreen();

@@ -61,7 +61,7 @@ export function AcceptAllGrid({
         />
       }>
       <ThemedText variant="subheadline" color="textSecondary" style={styles.hint}>
-        Untick any that look wrong.
+        Deselect any that look wrong.
       </ThemedText>
       <FlashList
         data={photos}

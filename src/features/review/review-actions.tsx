@@ -34,7 +34,7 @@ export function ReviewActions({
 
   function toggleSkipped(): void {
     if (isSkipped) editProject((project) => unskipPhotos(project, [photo.id]));
-    else editWithUndoToast((project) => skipPhotos(project, [photo.id]), 'Photo skipped');
+    else editWithUndoToast((project) => skipPhotos(project, [photo.id]), 'Photo skipped.');
     // A photo without anchors still needs its markers before it is in the video.
     if (!isSkipped || photo.anchors) queue.finishPhoto();
   }

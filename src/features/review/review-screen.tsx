@@ -43,7 +43,7 @@ function ProjectReview({
   function acceptSelection(photoIds: readonly string[]): void {
     editWithUndoToast(
       (current) => acceptPhotos(current, photoIds),
-      `${formatCount(photoIds.length, 'photo')} accepted`,
+      `${formatCount(photoIds.length, 'photo')} accepted.`,
     );
     if (photoIds.length === counts.needsReview + counts.failed) queue.closeReview();
     queue.restartQueue();

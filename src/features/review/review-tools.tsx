@@ -36,7 +36,7 @@ export function ReviewTools({
   function restoreAutomatic(): void {
     resetDraft();
     if (isAutomatic(photo)) return;
-    editWithUndoToast((project) => resetToAutomatic(project, [photo.id]), 'Back to automatic');
+    editWithUndoToast((project) => resetToAutomatic(project, [photo.id]), 'Back to automatic.');
   }
 
   return (

@@ -42,7 +42,9 @@ export function getPrompt({ subject, search, candidates }: SubjectDraft): {
   if (candidates.length === 0) {
     return {
       title: isPerson ? 'No face found' : 'No dog or cat found',
-      message: 'Try another photo or subject, or mark the eyes yourself.',
+      message: isPerson
+        ? 'For a dog or cat, choose Pet above. Or try another photo, or mark the eyes yourself.'
+        : 'Try another photo or subject, or mark the eyes yourself.',
     };
   }
   const noun = isPerson ? 'person' : 'pet';

@@ -24,7 +24,7 @@ function describeSignature(kind: SignatureKind, photos: readonly ProjectPhoto[])
   if (kind === 'none') return 'Your video has no signature.';
   if (kind === 'details') return 'Shows the number of photos, the cycles and the timing.';
   return getPhotoStory(photos).length > 0
-    ? 'Shows when and where the photos were taken to anyone who watches.'
+    ? 'Anyone who watches sees when and where the photos were taken.'
     : 'These photos have no dates or places, so app details show instead.';
 }
 
