@@ -1,5 +1,6 @@
+import { writeFileSync } from 'node:fs';
+
 import fc from 'fast-check';
-import sharp from 'sharp';
 
 import { layoutArbitrary, timingArbitrary } from '../dev/testing/project-builders';
 import { decodeVideo } from '../dev/testing/video-file';
@@ -57,15 +58,16 @@ const PROJECTS = fc
     ...OVERRIDES[index],
   }));
 
+const readGrids = (path) =>
+  decodeVideo(path, `format=gbrp,scale=${GRID_SIZE}:${GRID_SIZE}:flags=bilinear`, 'rgb24');
+
 async function readPreviewGrid(page) {
   const dataUrl = await getPreview(page)
     .locator('canvas')
     .evaluate((canvas) => canvas.toDataURL());
-  return sharp(Buffer.from(dataUrl.split(',')[1], 'base64'))
-    .resize(GRID_SIZE, GRID_SIZE, { fit: 'fill', kernel: 'linear' })
-    .removeAlpha()
-    .raw()
-    .toBuffer();
+  const imagePath = test.info().outputPath('preview.png');
+  writeFileSync(imagePath, dataUrl.split(',')[1], 'base64');
+  return readGrids(imagePath);
 }
 
 test('the preview equals the exported frames of seeded random projects that use every control', async ({
@@ -81,11 +83,7 @@ test('the preview equals the exported frames of seeded random projects that use 
       }));
     }, projectId);
     const { videoPath } = await exportToFile(page, projectId, { resolution: 720 });
-    const frames = decodeVideo(
-      videoPath,
-      `format=gbrp,scale=${GRID_SIZE}:${GRID_SIZE}:flags=bilinear`,
-      'rgb24',
-    );
+    const frames = readGrids(videoPath);
     await openEditor(page, projectId);
 
     // The scrubber moves in steps of 50 ms, that is, 1.5 frames.

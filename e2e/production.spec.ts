@@ -2,20 +2,18 @@ import { readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
 import { buildWebApp } from '../dev/harness/build-web-app';
-import { ROOT_DIRECTORY } from '../dev/harness/environment';
 import { probeStreams } from '../dev/testing/video-file';
 import { getButton, getRadio } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { getSamplePath } from './support/samples';
 
-const BUILD_DIRECTORY = `${ROOT_DIRECTORY}/dist`;
 const MAX_TAB_COUNT = 60;
 
-test.use({ buildDirectory: BUILD_DIRECTORY });
-
-test.beforeAll(() => {
-  test.setTimeout(0);
-  buildWebApp('production');
+test.use({
+  buildDirectory: [
+    async ({}, provide) => provide(buildWebApp('production')),
+    { scope: 'test', timeout: 0 },
+  ],
 });
 
 async function activateByKeyboard(control, key = 'Enter') {
@@ -30,6 +28,7 @@ async function activateByKeyboard(control, key = 'Enter') {
 
 test('the production build starts with at most 1 MB of JavaScript and makes a video by keyboard alone', async ({
   page,
+  buildDirectory,
 }) => {
   const scriptPaths = new Set();
   page.on(
@@ -41,7 +40,7 @@ test('the production build starts with at most 1 MB of JavaScript and makes a vi
   await activateByKeyboard(getButton(page, 'Start'));
   await page.getByText('No projects yet').waitFor();
   const byteCount = [...scriptPaths].reduce(
-    (sum, path) => sum + gzipSync(readFileSync(BUILD_DIRECTORY + path)).length,
+    (sum, path) => sum + gzipSync(readFileSync(buildDirectory + path)).length,
     0,
   );
   console.log(`compressed JavaScript of the first screen: ${byteCount} bytes`);
