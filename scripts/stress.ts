@@ -64,6 +64,7 @@ void runInBrowser(async (firstPage) => {
   let maxLostMs = 0;
   for (const [killIndex, fraction] of fractions.entries()) {
     const { name, durationMs, startActivity } = ACTIVITIES[killIndex % ACTIVITIES.length]!;
+    const startTimeMs = Date.now();
     await startActivity(page, projectId);
     await setTimeout((durationMs * fraction) / 1000);
     const killTimeMs = await killPage(page);
@@ -77,7 +78,11 @@ void runInBrowser(async (firstPage) => {
       projectId,
     );
     assert.equal(project?.photos.filter(({ alignStatus }) => alignStatus === 'manual').length, 8);
-    if (name === 'editing') maxLostMs = Math.max(maxLostMs, killTimeMs - Number(project.name));
+    if (name === 'editing') {
+      // No edit precedes `startTimeMs`, so an older name means that all of this round were lost.
+      const savedTimeMs = Math.max(startTimeMs, Number(project.name) || 0);
+      maxLostMs = Math.max(maxLostMs, killTimeMs - savedTimeMs);
+    }
     assert.ok(maxLostMs <= MAX_LOST_EDIT_MS, `kill ${killIndex} lost ${maxLostMs} ms of edits`);
     await page.evaluate(async (keptId) => {
       const { summaries, deleteProject } = harness.stores.projects.getState();
