@@ -20,13 +20,10 @@ const { values } = parseArgs({
 
 /** No unload handler runs. Returns the time of the kill. */
 async function killPage(page: Page): Promise<number> {
-  const session = await page.context().browser()!.newBrowserCDPSession();
-  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
   const crash = page.waitForEvent('crash');
   const killTimeMs = Date.now();
-  for (const { type, id } of processInfo) {
-    if (type === 'renderer') process.kill(id, 'SIGKILL');
-  }
+  // The navigation ends the page's process, so it always rejects.
+  await assert.rejects(page.goto('chrome://kill'));
   await crash;
   return killTimeMs;
 }
