@@ -22,7 +22,7 @@ function getModelUri(name: ModelName): string {
   return join(ROOT_DIRECTORY, `assets/generated/models/${fileName}.onnx`);
 }
 
-export function createNodeModelRuntime(): ModelRuntime {
+function createNodeModelRuntime(): ModelRuntime {
   return createModelRuntime({ loadRuntime, getModelUri });
 }
 

@@ -52,7 +52,7 @@ function createSurface(width: number, height: number) {
   return surface;
 }
 
-export async function loadNodeSkia(): Promise<{ skia: SkiaApi; typefaces: Typefaces }> {
+async function loadNodeSkia(): Promise<{ skia: SkiaApi; typefaces: Typefaces }> {
   await LoadSkiaWeb();
   // The CommonJS build declares the same types a second time.
   const skia = JsiSkApi(

@@ -1,13 +1,11 @@
 import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { getSubjectKey } from '@/core/project/alignment-edits';
 import type { Project } from '@/core/project/schema';
 import { guardAgainstCrashes } from '@/core/recognition/queue/crash-guard';
 import {
   createRecognitionQueue,
-  type RecognitionProgress,
   type RecognitionQueue,
 } from '@/core/recognition/queue/recognition-queue';
 import type { SubjectRecognizer } from '@/core/recognition/types';
@@ -18,8 +16,6 @@ import type { ProjectState, ProjectStore } from './project-store';
 import { trackUnavailablePhotos } from './unavailable-photos';
 
 export interface RecognitionState {
-  /** A project has no entry while none of its photos is being recognised. */
-  readonly progressByProjectId: Readonly<Record<string, RecognitionProgress>>;
   /** True when recognition cannot run, usually for a missing model. Photos then stay pending. */
   readonly hasModelError: boolean;
   /** The recognizer for long runs, which skips photos that crash the app. */
@@ -51,7 +47,6 @@ export function createRecognitionStore(
   const holds = new Set<{ projectId: string; photoId: string }>();
 
   const store = createStore<RecognitionState>((set) => ({
-    progressByProjectId: {},
     hasModelError: false,
     recognizer,
     retryRecognition() {
@@ -73,14 +68,6 @@ export function createRecognitionStore(
     },
   }));
 
-  function setProgress(projectId: string, progress: RecognitionProgress | null): void {
-    const { [projectId]: previous = null, ...others } = store.getState().progressByProjectId;
-    if (shallow(previous, progress)) return;
-    store.setState({
-      progressByProjectId: progress ? { ...others, [projectId]: progress } : others,
-    });
-  }
-
   function addQueue(project: Project): RecognitionQueue {
     const queue = createRecognitionQueue(project, {
       recognizer,
@@ -90,7 +77,6 @@ export function createRecognitionStore(
         projectStore.getState().applyRecognitionResults(project.id, subjectKey, results);
         void unavailablePhotos.recordResults(results);
       },
-      onProgress: (progress) => setProgress(project.id, progress),
       onError(error) {
         console.warn(`recognition stopped for project ${project.id}`, error);
         stoppedProjectIds.add(project.id);

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-export const OFFLINE_VALIDITY_MS = 7 * 24 * 60 * 60 * 1000;
+const OFFLINE_VALIDITY_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Network time synchronisation can move a clock back by this much. */
 export const CLOCK_TOLERANCE_MS = 60 * 1000;

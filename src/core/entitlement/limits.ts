@@ -9,7 +9,7 @@ export type PaywallReason = 'photoLimit' | 'resolution' | 'frameRate' | 'bitrate
 
 export const FREE_PHOTO_LIMIT = 10;
 export const BITRATE_RANGE_MBPS: NumberRange = { min: 4, max: 50 };
-export const DEFAULT_BITRATES_MBPS = { 720: 8, 1080: 16, 2160: 45 } as const;
+const DEFAULT_BITRATES_MBPS = { 720: 8, 1080: 16, 2160: 45 } as const;
 
 export function getPhotoLimit(tier: Tier): number {
   return tier === 'free' ? FREE_PHOTO_LIMIT : MAX_PROJECT_PHOTO_COUNT;

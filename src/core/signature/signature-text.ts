@@ -41,7 +41,7 @@ export function getPhotoStory(photos: readonly ProjectPhoto[]): string[] {
   ].filter(Boolean);
 }
 
-export function getAppDetails(project: Project, photoCount: number): string {
+function getAppDetails(project: Project, photoCount: number): string {
   return [
     formatCount(photoCount, 'photo'),
     formatCount(project.repeatCount, 'cycle'),

@@ -3,7 +3,7 @@ import { REPEAT_COUNT_RANGE, type Timing } from '../project/schema';
 
 export const MAX_DURATION_MS = 10 * 60 * 1000;
 export const PULSE_SCALE = 1.06;
-export const BEATS_PER_BAR = 4;
+const BEATS_PER_BAR = 4;
 
 const SLOTS_PER_BEAT = { full: 1, half: 2, quarter: 4 } as const;
 const DEFAULT_DURATION_MS = 10_000;

@@ -47,7 +47,7 @@ export function useExportJob(
     if (result.state === 'done') {
       const openVideo = (): void =>
         router.push(`/project/${projectId}/videos?exportId=${result.id}`);
-      showToast('Your video is ready', { label: 'View', onPress: openVideo });
+      showToast('Your video is ready.', { label: 'View', onPress: openVideo });
     } else {
       showToast(describeFailure(result));
     }

@@ -16,7 +16,7 @@ const OTHER_SPECIES_PENALTY = 0.5;
 const MAX_OTHER_SPECIES_CONFIDENCE = 0.25;
 
 /** The cosine of two unit embeddings. */
-export function getAppearanceSimilarity(first: SubjectReference, second: SubjectReference): number {
+function getAppearanceSimilarity(first: SubjectReference, second: SubjectReference): number {
   const { embedding } = second;
   return (
     first.embedding?.reduce((sum, value, index) => sum + value * (embedding?.[index] ?? 0), 0) ?? 0

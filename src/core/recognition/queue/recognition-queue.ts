@@ -8,17 +8,10 @@ import { createRescoringTracker } from './rescoring-tracker';
 /** Each delivery renders the editor again, so results are collected for this long. */
 const DELIVERY_INTERVAL_MS = 200;
 
-export interface RecognitionProgress {
-  readonly finishedCount: number;
-  readonly totalCount: number;
-}
-
 export interface RecognitionQueueOptions {
   readonly recognizer: SubjectRecognizer;
   isPhotoHeld(photoId: string): boolean;
   onResults(subjectKey: string, results: readonly RecognitionResult[]): void;
-  /** Counts pending photos only. Receives null when there are none. */
-  onProgress(progress: RecognitionProgress | null): void;
   /** The queue stops after an error, and its photos stay pending until `resume`. */
   onError(error: unknown): void;
 }
@@ -36,7 +29,7 @@ export interface RecognitionQueue {
 /** Recognises the pending photos of one project, for as long as its subject stays the same. */
 export function createRecognitionQueue(
   initialProject: Project,
-  { recognizer, isPhotoHeld, onResults, onProgress, onError }: RecognitionQueueOptions,
+  { recognizer, isPhotoHeld, onResults, onError }: RecognitionQueueOptions,
 ): RecognitionQueue {
   const subjectKey = getSubjectKey(initialProject);
   const rescoring = createRescoringTracker(initialProject);
@@ -45,7 +38,6 @@ export function createRecognitionQueue(
   let job: { controller: AbortController; remainingPhotoIds: Set<string> } | null = null;
   let deliveryTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
-  let finishedCount = 0;
 
   /** Returns the photos that wait for a result. Any other photo's result has come too late. */
   function getWaitingPhotoIds(): Set<string> {
@@ -56,22 +48,12 @@ export function createRecognitionQueue(
     return new Set(photos.map(({ id }) => id));
   }
 
-  function reportProgress(): void {
-    const pendingCount = project.photos.filter(
-      ({ id, alignStatus }) => alignStatus === 'pending' && !undeliveredResults.has(id),
-    ).length;
-    if (pendingCount === 0) finishedCount = 0;
-    const isActive = pendingCount > 0 && !isStopped;
-    onProgress(isActive ? { finishedCount, totalCount: finishedCount + pendingCount } : null);
-  }
-
   function deliverResults(): void {
     clearTimeout(deliveryTimer);
     deliveryTimer = undefined;
     const results = [...undeliveredResults.values()].filter(({ photoId }) => !isPhotoHeld(photoId));
     for (const { photoId } of results) undeliveredResults.delete(photoId);
     onResults(subjectKey, results.filter(rescoring.acceptResult));
-    reportProgress();
   }
 
   function stopJob(): void {
@@ -91,7 +73,6 @@ export function createRecognitionQueue(
         signal,
         onResult(result) {
           if (!remainingPhotoIds.delete(result.photoId)) return;
-          if (!rescoring.isStale(result.photoId)) finishedCount += 1;
           undeliveredResults.set(result.photoId, result);
           if (remainingPhotoIds.size === 0) deliverResults();
           else deliveryTimer ??= setTimeout(deliverResults, DELIVERY_INTERVAL_MS);
@@ -120,7 +101,6 @@ export function createRecognitionQueue(
     // Detections are cached, so a new job repeats little of the previous one.
     if (hasNewPhotos || haveReferencesChanged || photoIds.length === 0) stopJob();
     if (!job && !isStopped && photoIds.length > 0) void runJob(photoIds);
-    reportProgress();
   }
 
   return {
@@ -134,7 +114,6 @@ export function createRecognitionQueue(
     dispose() {
       stopJob();
       clearTimeout(deliveryTimer);
-      onProgress(null);
     },
   };
 }
