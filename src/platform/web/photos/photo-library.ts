@@ -43,9 +43,9 @@ export function createPhotoLibrary(cacheStore: CacheStore): PhotoLibrary {
     },
     getMetadata: async (assetId) => (await readPhotoRecord('assets', assetId)).metadata,
     async getAvailability(assetIds) {
-      const { store } = (await getPhotoDatabase()).transaction('assets');
-      const keys = await Promise.all(assetIds.map((assetId) => store.getKey(assetId)));
-      return keys.map((key) => (key === undefined ? 'missing' : 'available'));
+      // One request: thousands of single reads would delay the preview's first image.
+      const storedIds = new Set(await (await getPhotoDatabase()).getAllKeys('assets'));
+      return assetIds.map((assetId) => (storedIds.has(assetId) ? 'available' : 'missing'));
     },
     downloadAsset: async () => undefined,
     subscribeToChanges(listener) {
