@@ -11,7 +11,7 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
   ...jest.requireActual('react-native-reanimated'),
-  useReducedMotion: () => true,
+  useReducedMotion: jest.fn(() => true),
 }));
 
 jest.mock('@react-native-async-storage/async-storage', () =>

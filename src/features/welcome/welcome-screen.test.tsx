@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { createTestApp } from '../../../dev/testing/create-test-app';
 import { pressControl } from '../../../dev/testing/press-control';
@@ -14,6 +15,7 @@ test('Start opens Projects and is remembered at the next launch', async () => {
 });
 
 test('the video loops without stopping the music of other apps', async () => {
+  useReducedMotion.mockReturnValue(false);
   await renderScreen(WelcomeScreen, { route: 'welcome' });
   const { player } = screen.UNSAFE_getByType('VideoView').props;
   expect(player).toMatchObject({ loop: true, muted: true, audioMixingMode: 'mixWithOthers' });
