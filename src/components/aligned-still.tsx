@@ -1,4 +1,3 @@
-import { fromByteArray } from 'base64-js';
 import { Image, type ImageStyle } from 'expo-image';
 import pLimit from 'p-limit';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
@@ -11,6 +10,7 @@ import {
 } from '@/core/preview/still-thumbnail';
 import type { SubjectType } from '@/core/project/schema';
 import { useServices } from '@/services/services-context';
+import { encodeJpegDataUrl } from '@/utils/data-url';
 
 // Requests wait here, so that one for a row that has scrolled away is dropped before it decodes.
 const runLimited = pLimit(3);
@@ -35,8 +35,7 @@ export function AlignedStill({ photo, subjectType, style }: AlignedStillProps): 
     let isCurrent = true;
     void runLimited(async () => {
       const bytes = isCurrent ? await loadThumbnail() : null;
-      if (isCurrent)
-        setThumbnail(bytes && { assetId, uri: `data:image/jpeg;base64,${fromByteArray(bytes)}` });
+      if (isCurrent) setThumbnail(bytes && { assetId, uri: encodeJpegDataUrl(bytes) });
     });
     return () => {
       isCurrent = false;

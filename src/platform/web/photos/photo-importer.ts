@@ -8,8 +8,8 @@ import { deletePhotos, getLibraryByteCount, listAssetIds } from './photo-databas
 import { getPhotoWorkerCount } from './photo-worker-pool';
 import type { PhotoWorkerApi } from './photo.worker';
 
-/** During a long import, listeners reload at most this often. */
-const CHANGE_INTERVAL_MS = 1000;
+/** The interval doubles after each change, because every reload of the grid decodes thumbnails. */
+const INITIAL_CHANGE_INTERVAL_MS = 1000;
 
 function getDirectoryPath(file: File): string | null {
   return file.webkitRelativePath.split('/').slice(0, -1).join('/') || null;
@@ -29,6 +29,7 @@ export function createPhotoImporter(
       void navigator.storage.persist();
       let finishedCount = 0;
       let publishTimeMs = Date.now();
+      let changeIntervalMs = INITIAL_CHANGE_INTERVAL_MS;
 
       async function importFile(file: File): Promise<(LibraryAsset | ImportFailure)[]> {
         if (signal?.aborted) return [];
@@ -39,8 +40,9 @@ export function createPhotoImporter(
           .catch((): ImportFailure => ({ fileName: file.name, reason: 'interrupted' }));
         finishedCount += 1;
         onProgress?.(finishedCount);
-        if (Date.now() - publishTimeMs >= CHANGE_INTERVAL_MS) {
+        if (Date.now() - publishTimeMs >= changeIntervalMs) {
           publishTimeMs = Date.now();
+          changeIntervalMs *= 2;
           publishChange();
         }
         return [outcome];

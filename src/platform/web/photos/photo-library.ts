@@ -1,6 +1,7 @@
 import type { CacheStore } from '@/core/cache-store';
 import { throwIfAborted } from '@/core/errors';
 import type { PhotoLibrary } from '@/services/photo-library';
+import { encodeJpegDataUrl } from '@/utils/data-url';
 
 import { getPhotoDatabase, listAlbums, listAssets, readPhotoRecord } from './photo-database';
 import { createPhotoImporter } from './photo-importer';
@@ -8,16 +9,6 @@ import { createPhotoWorkerPool } from './photo-worker-pool';
 import { getThumbnailKey } from './thumbnail-key';
 
 const CHANNEL_NAME = 'beatlock-photos';
-
-/** Unlike an object URL, a data URL is freed together with the cell that shows it. */
-function encodeDataUrl(jpegBytes: Uint8Array): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result as string);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(new Blob([jpegBytes as Uint8Array<ArrayBuffer>], { type: 'image/jpeg' }));
-  });
-}
 
 /** The photos that the user added, kept in IndexedDB. A browser needs no permission for them. */
 export function createPhotoLibrary(cacheStore: CacheStore): PhotoLibrary {
@@ -39,7 +30,7 @@ export function createPhotoLibrary(cacheStore: CacheStore): PhotoLibrary {
           throwIfAborted(signal);
           return api.createThumbnail(assetId);
         }));
-      return encodeDataUrl(bytes);
+      return encodeJpegDataUrl(bytes);
     },
     getMetadata: async (assetId) => (await readPhotoRecord('assets', assetId)).metadata,
     async getAvailability(assetIds) {
