@@ -15,7 +15,8 @@ export function waitForRecognition(
         reject(new RangeError(`projectId must name a loaded project, got ${projectId}`));
       else if (project.photos.every(({ alignStatus }) => alignStatus !== 'pending'))
         resolve(project);
-      else if (recognition.getState().hasModelError) reject(new Error('a model failed to load'));
+      else if (recognition.getState().stoppedProjectIds.includes(projectId))
+        reject(new Error('a model failed to load'));
       else return;
       for (const unsubscribe of subscriptions) unsubscribe();
     }

@@ -10,6 +10,7 @@ import { createSubjectRef } from '@/core/recognition/subject-ref';
 
 import { createTestApp } from '../../dev/testing/create-test-app';
 import { createMemoryKeyValueStore } from '../../dev/testing/memory-key-value-store';
+import { createPhotoInputs } from '../../dev/testing/project-builders';
 import {
   createFaceCandidate,
   createScriptedRecognizer,
@@ -214,20 +215,22 @@ it('tries an unavailable photo again at the next launch and in the foreground, b
   expect(app.getStatuses()).toEqual(['auto', 'auto', 'auto', 'failed']);
 });
 
-it('keeps photos pending after a model error, until a retry succeeds', async () => {
+it('a model error stops its own project only, whose photos stay pending until a retry', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   let isModelAvailable = false;
-  const app = await launchApp(['a', 'b', 'c'], () => {
-    if (!isModelAvailable) throw new AppError('modelUnavailable', 'injected load failure');
-    return [SUBJECT];
+  const app = await launchApp(['a', 'b', 'c'], ({ subjectType }) => {
+    if (isModelAvailable || subjectType === 'pet') return [SUBJECT];
+    throw new AppError('modelUnavailable', 'injected load failure');
   });
-  expect(app.stores.recognition.getState().hasModelError).toBe(true);
+  await app.stores.projects.getState().createProject({ subjectType: 'pet' }, createPhotoInputs(1));
+  await runBackgroundWork();
+  expect(app.stores.recognition.getState().stoppedProjectIds).toEqual([app.projectId]);
   await app.editProject(saveManualAnchors, app.photoIds[2], STRANGER.anchors);
   expect(app.getStatuses()).toEqual(['pending', 'pending', 'manual']);
 
   isModelAvailable = true;
   app.stores.recognition.getState().retryRecognition();
   await runBackgroundWork();
-  expect(app.stores.recognition.getState().hasModelError).toBe(false);
+  expect(app.stores.recognition.getState().stoppedProjectIds).toEqual([]);
   expect(app.getStatuses()).toEqual(['auto', 'auto', 'manual']);
 });

@@ -16,8 +16,8 @@ import type { ProjectState, ProjectStore } from './project-store';
 import { trackUnavailablePhotos } from './unavailable-photos';
 
 export interface RecognitionState {
-  /** True when recognition cannot run, usually for a missing model. Photos then stay pending. */
-  readonly hasModelError: boolean;
+  /** Projects whose recognition cannot run, usually for a missing model. Photos stay pending. */
+  readonly stoppedProjectIds: readonly string[];
   /** The recognizer for long runs, which skips photos that crash the app. */
   readonly recognizer: SubjectRecognizer;
   retryRecognition(): void;
@@ -43,15 +43,13 @@ export function createRecognitionStore(
   const recognizer = guardAgainstCrashes(subjectRecognizer, crashCounts);
   const unavailablePhotos = trackUnavailablePhotos(keyValueStore, projectStore);
   const queues = new Map<string, RecognitionQueue>();
-  const stoppedProjectIds = new Set<string>();
   const holds = new Set<{ projectId: string; photoId: string }>();
 
   const store = createStore<RecognitionState>((set) => ({
-    hasModelError: false,
+    stoppedProjectIds: [],
     recognizer,
     retryRecognition() {
-      stoppedProjectIds.clear();
-      set({ hasModelError: false });
+      set({ stoppedProjectIds: [] });
       for (const queue of queues.values()) queue.resume();
     },
     handleForegroundChange(isForeground) {
@@ -79,8 +77,9 @@ export function createRecognitionStore(
       },
       onError(error) {
         console.warn(`recognition stopped for project ${project.id}`, error);
-        stoppedProjectIds.add(project.id);
-        store.setState({ hasModelError: true });
+        store.setState(({ stoppedProjectIds }) => ({
+          stoppedProjectIds: [...stoppedProjectIds, project.id],
+        }));
       },
     });
     queues.set(project.id, queue);
@@ -95,9 +94,9 @@ export function createRecognitionStore(
       if (project && getSubjectKey(project) === queue.subjectKey) continue;
       queues.delete(projectId);
       queue.dispose();
-      if (stoppedProjectIds.delete(projectId)) {
-        store.setState({ hasModelError: stoppedProjectIds.size > 0 });
-      }
+      store.setState(({ stoppedProjectIds }) => ({
+        stoppedProjectIds: stoppedProjectIds.filter((id) => id !== projectId),
+      }));
     }
     for (const project of Object.values(projects)) {
       const queue = queues.get(project.id);

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { Banner } from '@/components/banner';
 import { SPACING } from '@/constants/theme';
+import { useHasModelError } from '@/hooks/use-has-model-error';
 import { useStores } from '@/stores/stores-context';
 
 import type { EditorProps } from './editor-props';
@@ -13,7 +14,7 @@ import { FlashWarning } from './flash-warning';
 export function EditorNotice(props: EditorProps): ReactElement {
   const { projects, recognition } = useStores();
   const hasSaveFailed = useStore(projects, (state) => state.hasSaveFailed);
-  const hasModelError = useStore(recognition, (state) => state.hasModelError);
+  const hasModelError = useHasModelError(props.project.id);
 
   if (hasSaveFailed) {
     return (

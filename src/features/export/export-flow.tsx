@@ -5,6 +5,7 @@ import { summarizeExport } from '@/core/export/summary';
 import { formatCount } from '@/core/format-count';
 import type { Project } from '@/core/project/schema';
 import { useAssetAvailability } from '@/hooks/use-asset-availability';
+import { useHasModelError } from '@/hooks/use-has-model-error';
 import { useTier } from '@/hooks/use-tier';
 import { useStores } from '@/stores/stores-context';
 
@@ -38,7 +39,7 @@ export function ExportFlow({
   const stores = useStores();
   const tier = useTier();
   const requestedSettings = useStore(stores.exports, (state) => state.requestedSettings);
-  const hasModelError = useStore(stores.recognition, (state) => state.hasModelError);
+  const hasModelError = useHasModelError(project.id);
   const availability = useAssetAvailability(project.photos);
   const summary = summarizeExport({ project, tier, requestedSettings }, availability);
   const isSupported = useEncoderSupport(project.aspect, summary.settings);

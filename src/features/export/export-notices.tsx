@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Banner } from '@/components/banner';
 import { FREE_PHOTO_LIMIT } from '@/core/entitlement/limits';
 import type { ExportSummary } from '@/core/export/summary';
 import { formatCount } from '@/core/format-count';
+import { useHasModelError } from '@/hooks/use-has-model-error';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useStores } from '@/stores/stores-context';
 import { formatDuration } from '@/utils/format';
@@ -45,7 +45,7 @@ export function ExportNotices(props: ExportNoticesProps): ReactElement {
   const { pendingCount, excludedCounts, durationMs } = summary;
   const { recognition } = useStores();
   const { push } = useNavigate();
-  const hasModelError = useStore(recognition, (state) => state.hasModelError);
+  const hasModelError = useHasModelError(projectId);
   const refusal = describeRefusal(props);
   const exclusions = describeExclusions(excludedCounts);
   const reviewAction = { label: 'Review', onPress: () => push(`/project/${projectId}/review`) };

@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -15,6 +14,7 @@ import type { Size } from '@/core/geometry/types';
 import { saveManualAnchors } from '@/core/project/alignment-edits';
 import { type AlignedPhoto, isIncluded } from '@/core/project/photos';
 import type { Project, ProjectPhoto } from '@/core/project/schema';
+import { useHasModelError } from '@/hooks/use-has-model-error';
 import { useProjectEditor } from '@/hooks/use-project-editor';
 import { useStores } from '@/stores/stores-context';
 import { describeError } from '@/utils/describe-error';
@@ -51,8 +51,7 @@ export function PhotoReview({
   onAcceptAll,
 }: PhotoReviewProps): ReactElement {
   const { recognition } = useStores();
-  const hasModelError =
-    useStore(recognition, (state) => state.hasModelError) && photo.alignStatus === 'pending';
+  const hasModelError = useHasModelError(project.id) && photo.alignStatus === 'pending';
   const { editProject } = useProjectEditor(project.id);
   const [stageSize, setStageSize] = useState<Size>({ width: 1, height: 1 });
   const [isOverlayVisible, setIsOverlayVisible] = useState(false);

@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
 import type { Project, ProjectPhoto } from '@/core/project/schema';
 import { validateSubjectText } from '@/core/recognition/text/validate-subject-text';
 import { useAssetAvailability } from '@/hooks/use-asset-availability';
+import { useHasModelError } from '@/hooks/use-has-model-error';
 import { useNavigate } from '@/hooks/use-navigate';
-import { useStores } from '@/stores/stores-context';
 
 const DOUBLE_TAP_TIMEOUT_MS = 350;
 
@@ -33,7 +32,7 @@ function isManualSubject({ subjectType, subjectText }: Project): boolean {
  */
 export function useReviewQueue(project: Project, requestedPhotoId?: string): ReviewQueue {
   const { goBack } = useNavigate();
-  const hasModelError = useStore(useStores().recognition, (state) => state.hasModelError);
+  const hasModelError = useHasModelError(project.id);
   const availability = useAssetAvailability(project.photos);
   const photosById = new Map(project.photos.map((photo) => [photo.id, photo]));
   const [requestedPhoto] = useState(photosById.get(requestedPhotoId ?? ''));
