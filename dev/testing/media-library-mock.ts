@@ -10,6 +10,7 @@ export interface MockAsset {
   width: number;
   height: number;
   creationTime: number | null;
+  modificationTime?: number;
   albumId?: string;
   exifTime?: string;
   location?: { latitude: number; longitude: number };
@@ -79,6 +80,7 @@ export class Asset {
   constructor(readonly id: string) {}
   getShape = async () => findAsset(this.id);
   getCreationTime = async () => findAsset(this.id).creationTime;
+  getModificationTime = async () => findAsset(this.id).modificationTime ?? null;
   getUri = async () => downloadAsset(this.id).id;
   getLocation = async () => (Platform.OS === 'ios' && findAsset(this.id).location) || null;
   getIsInCloud = async () =>

@@ -25,7 +25,7 @@ interface AlignedStillProps {
 export function AlignedStill({ photo, subjectType, style }: AlignedStillProps): ReactElement {
   const services = useServices();
   const [thumbnail, setThumbnail] = useState<{ assetId: string; uri: string } | null>(null);
-  const { assetId } = photo;
+  const { assetId, assetRevision } = photo;
   const variant = getThumbnailVariant(photo, subjectType);
   const loadThumbnail = useEffectEvent(() =>
     loadStillThumbnail(services, photo, subjectType).catch(() => null),
@@ -40,7 +40,7 @@ export function AlignedStill({ photo, subjectType, style }: AlignedStillProps): 
     return () => {
       isCurrent = false;
     };
-  }, [assetId, variant]);
+  }, [assetId, assetRevision, variant]);
 
   return (
     <Image

@@ -23,5 +23,14 @@ export function PhotoThumbnail({ assetId, ...imageProps }: PhotoThumbnailProps):
 
   // A recycled cell must not show the previous photo while its own loads.
   const uri = thumbnail?.assetId === assetId ? thumbnail.uri : null;
-  return <Image source={uri} recyclingKey={assetId} accessibilityLabel="" {...imageProps} />;
+  return (
+    <Image
+      source={uri}
+      recyclingKey={assetId}
+      // An edited photo keeps its URI, so the disk cache would keep its old pixels.
+      cachePolicy="memory"
+      accessibilityLabel=""
+      {...imageProps}
+    />
+  );
 }

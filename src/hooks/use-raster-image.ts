@@ -12,11 +12,11 @@ export interface ImageResult {
   readonly error?: unknown;
 }
 
-/** Owns a decoded image until a parameter changes. A new `attemptIndex` loads it again. */
+/** Owns a decoded image until a parameter changes. A new `reloadKey` loads it again. */
 export function useRasterImage(
   assetId: string | undefined,
   variant: ImageSource['variant'] | 'detail',
-  attemptIndex = 0,
+  reloadKey = '',
 ): ImageResult {
   const services = useServices();
   const [result, setResult] = useState<ImageResult & { assetId?: string }>({});
@@ -38,7 +38,7 @@ export function useRasterImage(
       setResult({});
       void pendingResult.then(({ image }) => image?.dispose());
     };
-  }, [assetId, attemptIndex, services, variant]);
+  }, [assetId, reloadKey, services, variant]);
 
   return result.assetId === assetId ? result : {};
 }

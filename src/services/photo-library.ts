@@ -1,6 +1,7 @@
 import type { Size } from '@/core/geometry/types';
 import type { AssetAvailability } from '@/core/photo/availability';
 import type { Coordinates } from '@/core/photo/metadata';
+import type { AssetRevision } from '@/core/photo/revision';
 
 export type PhotoPermission = 'undetermined' | 'denied' | 'limited' | 'granted';
 
@@ -76,6 +77,8 @@ export interface PhotoLibrary {
   getMetadata(assetId: string): Promise<AssetMetadata>;
   /** Returns one value for each id, in order. */
   getAvailability(assetIds: readonly string[]): Promise<AssetAvailability[]>;
+  /** Absent where an id always names the same pixels. Gives null for a photo that it cannot read. */
+  getRevision?(assetId: string): Promise<AssetRevision | null>;
   /** Makes a `remote` photo available. Rejects with `photoUnavailable`. */
   downloadAsset(assetId: string): Promise<void>;
   /** Returns the function that unsubscribes. */

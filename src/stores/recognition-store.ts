@@ -12,6 +12,7 @@ import type { SubjectRecognizer } from '@/core/recognition/types';
 import { createStoredValue } from '@/db/stored-value';
 import type { Services } from '@/services/services';
 
+import { trackAssetRevisions } from './asset-revisions';
 import type { ProjectState, ProjectStore } from './project-store';
 import { trackUnavailablePhotos } from './unavailable-photos';
 
@@ -28,11 +29,13 @@ export interface RecognitionState {
 
 export type RecognitionStore = StoreApi<RecognitionState>;
 
+type RecognitionServices = Pick<Services, 'keyValueStore' | 'subjectRecognizer' | 'photoLibrary'>;
+
 const CRASH_COUNTS_KEY = 'recognition-crash-counts';
 
 /** Recognises the pending photos of every loaded project in the background. */
 export function createRecognitionStore(
-  { keyValueStore, subjectRecognizer }: Pick<Services, 'keyValueStore' | 'subjectRecognizer'>,
+  { keyValueStore, subjectRecognizer, photoLibrary: { getRevision } }: RecognitionServices,
   projectStore: ProjectStore,
 ): RecognitionStore {
   const crashCounts = createStoredValue(
@@ -42,6 +45,7 @@ export function createRecognitionStore(
   );
   const recognizer = guardAgainstCrashes(subjectRecognizer, crashCounts);
   const unavailablePhotos = trackUnavailablePhotos(keyValueStore, projectStore);
+  const refreshRevisions = getRevision && trackAssetRevisions(getRevision, projectStore);
   const queues = new Map<string, RecognitionQueue>();
   const holds = new Set<{ projectId: string; photoId: string }>();
 
@@ -53,8 +57,9 @@ export function createRecognitionStore(
       for (const queue of queues.values()) queue.resume();
     },
     handleForegroundChange(isForeground) {
-      if (!isForeground) recognizer.clearInProgressMarks();
-      else for (const projectId of queues.keys()) void unavailablePhotos.requeuePhotos(projectId);
+      if (!isForeground) return recognizer.clearInProgressMarks();
+      refreshRevisions?.();
+      for (const projectId of queues.keys()) void unavailablePhotos.requeuePhotos(projectId);
     },
     holdPhoto(projectId, photoId) {
       const hold = { projectId, photoId };

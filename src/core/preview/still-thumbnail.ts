@@ -17,7 +17,7 @@ const SUBJECT_SIZES: Record<SubjectType, number> = {
 
 export type StillPhoto = Pick<
   ProjectPhoto,
-  'assetId' | 'width' | 'height' | 'anchors' | 'rotation'
+  'assetId' | 'assetRevision' | 'width' | 'height' | 'anchors' | 'rotation'
 >;
 
 /** Aligns the photo when it has anchors, and otherwise fills `size` with it. */

@@ -17,8 +17,8 @@ export function areAnchorsValid([left, right]: Anchors, photoSize: Size): boolea
 }
 
 /** Returns true when recognition may write the photo's alignment. */
-export function isAutomatic({ alignStatus }: ProjectPhoto): boolean {
-  return alignStatus !== 'manual' && alignStatus !== 'skipped';
+export function isAutomatic({ alignStatus, hasManualAnchors }: ProjectPhoto): boolean {
+  return alignStatus !== 'manual' && alignStatus !== 'skipped' && !hasManualAnchors;
 }
 
 /** Identifies the subject that a recognition result was computed for. */
@@ -27,8 +27,18 @@ export function getSubjectKey({ subjectType, subjectText, subjectRef }: Subject)
 }
 
 function replaceAlignment(photo: ProjectPhoto, fields: Partial<ProjectPhoto>): ProjectPhoto {
-  const { statusBeforeSkip, isBulkAccepted, ...otherFields } = photo;
+  const { statusBeforeSkip, isBulkAccepted, hasManualAnchors, ...otherFields } = photo;
   return { ...otherFields, ...fields };
+}
+
+/** A skipped photo stays skipped, and has `status` when it is included again. */
+export function replaceActiveAlignment(
+  photo: ProjectPhoto,
+  status: NonNullable<ProjectPhoto['statusBeforeSkip']>,
+  fields: Partial<ProjectPhoto>,
+): ProjectPhoto {
+  const fieldName = photo.alignStatus === 'skipped' ? 'statusBeforeSkip' : 'alignStatus';
+  return replaceAlignment(photo, { ...fields, [fieldName]: status });
 }
 
 /** Markers define upright, so the rotation is reset. `photoSize` corrects the library's size. */
@@ -53,7 +63,7 @@ export function saveManualAnchors(
 export function acceptPhotos(project: Project, photoIds: Iterable<string>): Project {
   return updatePhotos(project, photoIds, (photo) =>
     photo.alignStatus === 'needsReview'
-      ? { ...photo, alignStatus: 'manual', isBulkAccepted: true }
+      ? replaceAlignment(photo, { alignStatus: 'manual', isBulkAccepted: true })
       : photo,
   );
 }
@@ -70,10 +80,7 @@ export function changeSubject(project: Project, subject: Subject): Project {
   if (getSubjectKey(subject) === getSubjectKey(project)) return project;
   const status = getUnalignedStatus(subject.subjectType);
   const photos = project.photos.map((photo) =>
-    replaceAlignment(photo, {
-      anchors: null,
-      ...(photo.alignStatus === 'skipped' ? { statusBeforeSkip: status } : { alignStatus: status }),
-    }),
+    replaceActiveAlignment(photo, status, { anchors: null }),
   );
   return { ...project, ...subject, framing: { ...project.framing, subjectSize: null }, photos };
 }

@@ -23,6 +23,8 @@ const activeStatusSchema = z.enum(['pending', 'auto', 'needsReview', 'manual', '
 export const photoSchema = z.object({
   id: z.string(),
   assetId: z.string(),
+  /** The revision that the anchors and the size refer to. Absent where assets never change. */
+  assetRevision: z.optional(z.string()),
   /** Upright size of the original in pixels. */
   width: z.number().check(z.positive()),
   height: z.number().check(z.positive()),
@@ -32,6 +34,8 @@ export const photoSchema = z.object({
   statusBeforeSkip: z.optional(activeStatusSchema),
   /** Marks a `manual` photo from Accept all, which must not serve as an identity reference. */
   isBulkAccepted: z.optional(z.boolean()),
+  /** Marks a `needsReview` photo whose anchors the user confirmed on an earlier `assetRevision`. */
+  hasManualAnchors: z.optional(z.boolean()),
   anchors: z.nullable(anchorsSchema),
   /** Wall-clock time at the capture's location, without an offset: `2024-05-31T23:30:00`. */
   takenAt: z.nullable(z.string()),
@@ -46,6 +50,8 @@ const subjectRefSchema = z.object({
   /** Null when the user placed the markers where no candidate was detected. */
   embedding: z.nullable(z.array(z.number())),
   species: z.nullable(z.enum(['dog', 'cat'])),
+  /** Present once the asset has a later revision than the one that `anchors` refer to. */
+  hasStaleAnchors: z.optional(z.boolean()),
 });
 
 const backgroundSchema = z.discriminatedUnion('type', [

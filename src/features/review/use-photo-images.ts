@@ -23,7 +23,7 @@ function correctSize(storedSize: Size, { width, height }: Size = storedSize): Si
   return { width: storedSize.width, height: Math.ceil((storedSize.width * height) / width) };
 }
 
-export function usePhotoImages({ assetId, width, height }: ProjectPhoto): {
+export function usePhotoImages({ assetId, assetRevision, width, height }: ProjectPhoto): {
   images: PhotoImages | null;
   photoSize: Size;
   error: unknown;
@@ -31,8 +31,9 @@ export function usePhotoImages({ assetId, width, height }: ProjectPhoto): {
 } {
   const { photoLibrary } = useServices();
   const [attemptIndex, setAttemptIndex] = useState(0);
-  const proxy = useRasterImage(assetId, 'photo', attemptIndex);
-  const blur = useRasterImage(assetId, 'blur', attemptIndex);
+  const reloadKey = `${assetRevision}:${attemptIndex}`;
+  const proxy = useRasterImage(assetId, 'photo', reloadKey);
+  const blur = useRasterImage(assetId, 'blur', reloadKey);
   const needsDetail = proxy.image && Math.max(width, height) > PROXY_SIZE;
   const detail = useRasterImage(needsDetail ? assetId : undefined, 'detail');
   const error = proxy.error ?? blur.error;

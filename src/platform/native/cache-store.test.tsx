@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 
 import type { CacheKey } from '@/core/cache-store';
 
+import { addMockAsset } from '../../../dev/testing/media-library-mock';
 import { createCacheStore } from './cache-store';
 
 jest.mock('expo-crypto', () => ({
@@ -29,6 +30,18 @@ test('stores a view with a byte offset exactly, and deletes by asset and by name
   await store.clear('detections');
   expect(await store.getByteCount('detections')).toBe(0);
 });
+
+test.each([{ width: 2000 }, { modificationTime: 2 }])(
+  'has no entry for a photo after its edit to %j',
+  async (edit) => {
+    const asset = addMockAsset({ modificationTime: 1 });
+    const key: CacheKey = { namespace: 'proxies', assetId: asset.id, variant: '1280' };
+    await store.write(key, Uint8Array.of(1));
+    expect(await store.read(key)).toEqual(Uint8Array.of(1));
+    Object.assign(asset, edit);
+    expect(await store.read(key)).toBeNull();
+  },
+);
 
 test('ignores a failed write only when the storage is full', async () => {
   jest.spyOn(File.prototype, 'moveSync').mockImplementation(() => {

@@ -7,8 +7,10 @@ import {
   type CacheNamespace,
   type CacheStore,
 } from '@/core/cache-store';
+import { formatRevision } from '@/core/photo/revision';
 
 import { isStorageFull } from './is-storage-full';
+import { getAssetRevision } from './photos/asset-revision';
 
 /** Asset ids are URIs and variants contain the user's text, so neither is a valid file name. */
 function getFileName(text: string): Promise<string> {
@@ -19,8 +21,11 @@ function getNamespaceDirectory(namespace: CacheNamespace): Directory {
   return new Directory(Paths.cache, 'derived', namespace);
 }
 
+/** An edited photo keeps its id, so each of its revisions has its own entries. */
 async function getEntryFile({ namespace, assetId, variant }: CacheKey): Promise<File> {
-  const names = await Promise.all([getFileName(assetId), getFileName(variant)]);
+  const revision = await getAssetRevision(assetId);
+  const entryName = revision ? `${formatRevision(revision)}/${variant}` : variant;
+  const names = await Promise.all([getFileName(assetId), getFileName(entryName)]);
   return new File(getNamespaceDirectory(namespace), ...names);
 }
 

@@ -53,7 +53,8 @@ export async function recognizePhotos(
   photoIds: ReadonlySet<string>,
   { signal, onResult }: RecognitionOptions,
 ): Promise<void> {
-  const { subjectType, subjectRef } = project;
+  const { subjectType } = project;
+  const subjectRef = project.subjectRef?.hasStaleAnchors ? null : project.subjectRef;
   const unavailableAssetIds = new Set<string>();
   const detectPhoto = createPhotoDetector(recognizer, project, signal, (assetId) =>
     unavailableAssetIds.add(assetId),

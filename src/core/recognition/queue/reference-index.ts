@@ -110,9 +110,9 @@ export function createReferenceIndex(
   ];
   const { subjectRef } = project;
   if (subjectRef) {
-    const { assetId, anchors, embedding, species } = subjectRef;
+    const { assetId, anchors, embedding, species, hasStaleAnchors } = subjectRef;
     insertEntry(chosenEntries, 0, async () => ({
-      ...(await findReference(assetId, anchors)),
+      ...(!hasStaleAnchors && (await findReference(assetId, anchors))),
       ...(embedding && { embedding: Float32Array.from(embedding) }),
       ...(species && { species }),
     }));

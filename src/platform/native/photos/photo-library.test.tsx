@@ -33,6 +33,7 @@ test('opens no system prompt before the request, and observes the library after 
   expect(await library.listAssets(FIRST_PAGE)).toEqual([]);
   expect(await library.listAlbums()).toEqual([]);
   expect(await library.getAvailability([id])).toEqual(['inaccessible']);
+  expect(await library.getRevision?.(id)).toBeNull();
   expect(mockLibrary.promptCount).toBe(0);
 
   expect(await library.requestPermission()).toBe('granted');

@@ -6,6 +6,7 @@ import type { AssetAvailability, PhotoLibrary, PhotoPermission } from '@/service
 
 import { getAssetAvailability } from './asset-availability';
 import { getAssetMetadata } from './asset-metadata';
+import { getAssetRevision } from './asset-revision';
 import { createChangeObserver } from './change-observer';
 import { listAlbums, listAssets } from './library-queries';
 import { getPhotoPermission, requestPhotoPermission } from './photo-permission';
@@ -37,6 +38,7 @@ export function createPhotoLibrary(): PhotoLibrary {
     listAlbums,
     listAssets,
     getMetadata: getAssetMetadata,
+    getRevision: getAssetRevision,
     subscribeToChanges: observer.subscribe,
     getPermission: async () => observer.updatePermission(await getPhotoPermission()),
     requestPermission: async () => observer.updatePermission(await requestPhotoPermission()),
