@@ -79,6 +79,16 @@ test('reduces photos one at a time, never enlarges, and reports the upright size
   expect(results[0].originalSize).toEqual(originalSize);
 });
 
+test('reads the first frame of an animated photo', async () => {
+  (Image.loadAsync as jest.Mock).mockImplementation(async () =>
+    createNativeObject({ isAnimated: true }),
+  );
+  const originalSize = { width: 2000, height: 1000 };
+  const result = await decodePhoto(addMockAsset(originalSize).id, 1000);
+  expect(Buffer.from(result.jpegBytes).toString()).toBe('1000x500');
+  expect(result.originalSize).toEqual(originalSize);
+});
+
 test('tells apart a huge, a deleted, a damaged and an inaccessible photo', async () => {
   const getErrorCode = (assetId: string) => decodePhoto(assetId, 1000).catch(({ code }) => code);
   const { id } = addMockAsset();

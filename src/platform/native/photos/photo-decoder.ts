@@ -38,10 +38,7 @@ function checkPixelCount({ width, height }: Size): void {
   }
 }
 
-// expo-image also loads a library photo at full size on iOS, and then writes it to its disk cache.
-const loadIosImage: ImageLoader = async (uri, maxSize, trackObject) => {
-  const librarySize = uri.startsWith('ph://') ? await new Asset(uri).getShape() : null;
-  if (librarySize) checkPixelCount(librarySize);
+const loadAndReduceImage: ImageLoader = async (uri, maxSize, trackObject) => {
   const context = trackObject(ImageManipulator.manipulate(uri));
   const original = trackObject(await context.renderAsync());
   const originalSize = { width: original.width, height: original.height };
@@ -51,12 +48,21 @@ const loadIosImage: ImageLoader = async (uri, maxSize, trackObject) => {
   return { image: trackObject(await context.renderAsync()), originalSize };
 };
 
+// expo-image also loads a library photo at full size on iOS, and then writes it to its disk cache.
+const loadIosImage: ImageLoader = async (uri, maxSize, trackObject) => {
+  const librarySize = uri.startsWith('ph://') ? await new Asset(uri).getShape() : null;
+  if (librarySize) checkPixelCount(librarySize);
+  return loadAndReduceImage(uri, maxSize, trackObject);
+};
+
 // Glide subsamples while it decodes. ImageManipulator would decode the full size and then alias.
 const loadAndroidImage: ImageLoader = async (uri, maxSize, trackObject) => {
   const originalSize = await ReactNativeImage.getSize(uri);
   checkPixelCount(originalSize);
   const options = { maxWidth: maxSize, maxHeight: maxSize };
   const drawable = trackObject(await Image.loadAsync({ uri }, options));
+  // The drawable of a GIF, APNG or animated WebP has no bitmap. Its URI gives the first frame.
+  if (drawable.isAnimated) return loadAndReduceImage(uri, maxSize, trackObject);
   const image = trackObject(await trackObject(ImageManipulator.manipulate(drawable)).renderAsync());
   // getSize applies the orientation of some formats only. The decoded image is always upright.
   const { width, height } = originalSize;
