@@ -3,7 +3,7 @@ import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { auth, firestore, hasErrorCode } from './admin';
 import { definePublicFunction, defineVerifiedFunction, requireCaller } from './callable';
 import { handles, profiles, queryJoinedChats, querySentCopies, users } from './collections';
-import { refreshLatestCopy } from './copies';
+import { recordCopyDeletion } from './copies';
 import { endMembership } from './membership';
 import { createRefusal } from './refusal';
 
@@ -29,7 +29,7 @@ async function deleteSentCopies(userId: string): Promise<void> {
   const writer = firestore.bulkWriter();
   await Promise.all([...docs.map(({ ref }) => writer.delete(ref)), writer.close()]);
   const chatIds = new Set(docs.map((copy) => copy.data().chatId));
-  await Promise.all([...chatIds].map(refreshLatestCopy));
+  await Promise.all([...chatIds].map(recordCopyDeletion));
 }
 
 async function deleteProfile(userId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { createCopyPage } from '@/core/chat/copy-pages';
 import { COPY_PAGE_SIZE } from '@/core/chat/limits';
@@ -26,11 +26,11 @@ function getTombstone(senderId: string, copyId: string) {
   return copyTombstones.doc(`${senderId}:${copyId}`);
 }
 
-export function refreshLatestCopy(chatId: string): Promise<void> {
+export function recordCopyDeletion(chatId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const copy = (await transaction.get(queryNewestCopies(chatId).limit(1))).docs[0]?.data();
     const latestCopy = copy ? { senderId: copy.senderId, createdAt: copy.createdAt } : null;
-    transaction.update(chats.doc(chatId), { latestCopy });
+    transaction.update(chats.doc(chatId), { latestCopy, deletionCount: FieldValue.increment(1) });
   });
 }
 
@@ -108,7 +108,7 @@ export const deleteSharedCopy = defineVerifiedFunction(
         expiresAt: Timestamp.fromMillis(Date.now() + TOMBSTONE_LIFETIME_MS),
       });
     });
-    await refreshLatestCopy(chatId);
+    await recordCopyDeletion(chatId);
     return null;
   },
 );

@@ -1,7 +1,7 @@
 import { COPY_PAGE_SIZE } from './limits';
 import type { CopyCursor, CopyPage, SharedCopy } from './records';
 
-function isOlderThan(copy: CopyCursor, cursor: CopyCursor): boolean {
+export function isOlderThan(copy: CopyCursor, cursor: CopyCursor): boolean {
   return copy.createdAt === cursor.createdAt
     ? copy.id < cursor.id
     : copy.createdAt < cursor.createdAt;

@@ -19,6 +19,8 @@ export const chatSchema = z.object({
   members: z.array(memberSchema),
   createdAt: timestampSchema,
   latestCopy: z.nullable(z.object({ senderId: idSchema, createdAt: timestampSchema })),
+  /** Increases after each deletion of copies. Absent before the first. */
+  deletionCount: z.optional(z.int()),
 });
 
 /** `chats/{chatId}/copies/{copyId}` */

@@ -14,9 +14,11 @@ export function useCopyFeed(chat: Chat): CopyFeedState {
   const feed = useStore(feedStore);
   const hasReadTimes = useStore(chatSession, (state) => state.readTimes !== undefined);
   const isOnline = useStore(chatSession, (state) => state.isOnline);
-  const { page, watchCopies } = feed;
+  const { page, watchCopies, removeDeletedCopies } = feed;
 
   useEffect(() => (isOnline ? watchCopies() : undefined), [isOnline, watchCopies]);
+
+  useEffect(() => void removeDeletedCopies(), [chat.deletionCount, removeDeletedCopies]);
 
   useEffect(() => {
     if (!page) return;

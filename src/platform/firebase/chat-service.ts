@@ -32,8 +32,14 @@ function adaptObserver<Source extends DocumentSnapshot | QuerySnapshot, Value>(
   parseValue: (snapshot: Source) => Value,
 ): Observer<Source> {
   return {
-    next: (snapshot) =>
-      observer.next({ value: parseValue(snapshot), isFromCache: snapshot.metadata.fromCache }),
+    next(snapshot) {
+      // Firestore calls this from a timer, where an exception ends the app on a phone.
+      try {
+        observer.next({ value: parseValue(snapshot), isFromCache: snapshot.metadata.fromCache });
+      } catch (error) {
+        observer.error(error);
+      }
+    },
     error: (error) => observer.error(convertFirebaseError(error)),
   };
 }

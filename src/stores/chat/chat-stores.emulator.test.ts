@@ -159,6 +159,37 @@ it('opens a chat with 1,000 copies with the same number of reads as one with 30'
   expect(callSpy).not.toHaveBeenCalled();
 });
 
+it('removes a copy that was deleted beyond the newest page, and keeps the loaded pages', async () => {
+  const { user, chatId, session, chatService } = await createDevice();
+  await insertCopies(chatId, user, 4 * COPY_PAGE_SIZE);
+  const feed = createCopyFeedStore(chatService, chatId);
+  const unsubscribe = feed.getState().watchCopies();
+  await waitUntil(() => feed.getState().page);
+  await feed.getState().loadOlderCopies();
+  await feed.getState().loadOlderCopies();
+  const { copies, nextCursor } = feed.getState().page!;
+  const copyId = copies[2 * COPY_PAGE_SIZE + 5]!.id;
+
+  await chatService.callFunction('deleteSharedCopy', { chatId, copyId });
+  await waitUntil(() => session.getState().chats?.[0]?.deletionCount === 1);
+  await feed.getState().removeDeletedCopies();
+  unsubscribe();
+  expect(feed.getState().page).toEqual({
+    copies: copies.filter(({ id }) => id !== copyId),
+    nextCursor,
+  });
+});
+
+it('reports a record that it cannot parse as an error of the listener', async () => {
+  const { chatId, chatService } = await createDevice();
+  await getAdmin().firestore.doc(`chats/${chatId}/copies/a`).set({ id: 'a', createdAt: 1 });
+  const feed = createCopyFeedStore(chatService, chatId);
+  const unsubscribe = feed.getState().watchCopies();
+  await waitUntil(() => feed.getState().failure);
+  unsubscribe();
+  expect(feed.getState().failure?.error).toMatchObject({ name: '$ZodError' });
+});
+
 it('reports the reason of a refusal, and signs out when the session has ended', async () => {
   const { user, chatId, session, authService, chatService } = await createDevice();
   await expect(authService.signInWithPassword(user.email, 'incorrect')).rejects.toMatchObject({

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { appendOlderPage, mergeLatestPage } from '@/core/chat/copy-pages';
-import type { CopyPage } from '@/core/chat/records';
+import { appendOlderPage, isOlderThan, mergeLatestPage } from '@/core/chat/copy-pages';
+import { COPY_PAGE_SIZE } from '@/core/chat/limits';
+import type { CopyCursor, CopyPage, SharedCopy } from '@/core/chat/records';
 import type { ChatService } from '@/services/chat-service';
 import type { Unsubscribe } from '@/services/observer';
 
@@ -13,8 +14,9 @@ export interface CopyFeedState {
   watchCopies(): Unsubscribe;
   /** Does nothing after a failure, until the user retries it. */
   loadOlderCopies(): Promise<void>;
-  /** The listener covers the newest page only, so it misses the deletion of an older copy. */
   removeCopy(copyId: string): void;
+  /** The listener covers the newest page only, so call this when `deletionCount` changes. */
+  removeDeletedCopies(): Promise<void>;
 }
 
 /** The copies of one open chat. */
@@ -23,6 +25,19 @@ export function createCopyFeedStore(
   chatId: string,
 ): StoreApi<CopyFeedState> {
   let unsubscribe: Unsubscribe | undefined;
+
+  /** Lists the pages of `copies` after the first again, and returns the ids that they lack. */
+  async function findDeletedIds(copies: readonly SharedCopy[]): Promise<Set<string>> {
+    const deletedIds = new Set(copies.slice(COPY_PAGE_SIZE).map(({ id }) => id));
+    const oldestCopy = copies.at(-1);
+    let cursor: CopyCursor | null = copies[COPY_PAGE_SIZE - 1] ?? null;
+    while (cursor && oldestCopy && isOlderThan(oldestCopy, cursor)) {
+      const page: CopyPage = await chatService.callFunction('listCopies', { chatId, cursor });
+      for (const { id } of page.copies) deletedIds.delete(id);
+      cursor = page.nextCursor;
+    }
+    return deletedIds;
+  }
 
   return createStore<CopyFeedState>((set, get) => {
     function reportFailure(error: unknown, runAgain: () => unknown): void {
@@ -40,6 +55,7 @@ export function createCopyFeedStore(
 
       watchCopies() {
         set({ failure: null });
+        unsubscribe?.();
         unsubscribe = chatService.watchLatestCopies(chatId, {
           next({ value, isFromCache }) {
             if (!isFromCache) set({ page: mergeLatestPage(get().page, value) });
@@ -66,6 +82,14 @@ export function createCopyFeedStore(
         set(({ page }) => ({
           page: page && { ...page, copies: page.copies.filter(({ id }) => id !== copyId) },
         })),
+
+      async removeDeletedCopies() {
+        try {
+          for (const id of await findDeletedIds(get().page?.copies ?? [])) get().removeCopy(id);
+        } catch (error) {
+          reportFailure(error, get().removeDeletedCopies);
+        }
+      },
     };
   });
 }
