@@ -1,6 +1,6 @@
 const sharedConfig = {
   moduleNameMapper: { '^@/assets/(.*)$': '<rootDir>/assets/$1', '^@/(.*)$': '<rootDir>/src/$1' },
-  roots: ['src', 'dev', 'scripts', 'modules', 'plugins'].map((name) => `<rootDir>/${name}`),
+  roots: ['src', 'dev', 'scripts', 'modules', 'plugins', 'functions/test'].map((name) => `<rootDir>/${name}`),
   modulePathIgnorePatterns: ['<rootDir>/dev/dist', '<rootDir>/dev/public'],
 };
 
@@ -21,7 +21,6 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'emulator',
-      roots: [...sharedConfig.roots, '<rootDir>/functions/test'],
       testMatch: ['**/*.emulator.test.ts'],
       globalSetup: '<rootDir>/dev/chat/testing/global-setup.ts',
       globalTeardown: '<rootDir>/dev/chat/testing/global-teardown.ts',
