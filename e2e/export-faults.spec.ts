@@ -64,7 +64,7 @@ test('an export that follows a cancellation at 30% is whole, and needs no networ
   expect(readColorIndexes(videoPath)).toEqual(getExpectedColorIndexes(16));
 });
 
-test('a crashed worker, a full quota and a reload each fail the job and leave no file', async ({
+test('a crashed worker, a full quota, a private window and a reload each fail the job and leave no file', async ({
   page,
   context,
   baseURL,
@@ -96,6 +96,14 @@ test('a crashed worker, a full quota and a reload each fail the job and leave no
   expect(await listVideoFiles(page)).toEqual([]);
 
   const encoderWorker = page.workers().findLast((worker) => worker.url().includes('/encoder-'));
+  await encoderWorker.evaluate(() => {
+    navigator.storage.getDirectory = async () => {
+      delete navigator.storage.getDirectory;
+      throw new DOMException('injected failure', 'SecurityError');
+    };
+  });
+  expect(await startExport(page, projectId)).toMatchObject({ errorCode: 'storageBlocked' });
+
   await encoderWorker.evaluate(
     () => void (VideoEncoder.prototype.flush = () => new Promise(() => undefined)),
   );

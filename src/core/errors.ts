@@ -11,6 +11,8 @@ export type ErrorCode =
   | 'modelUnavailable'
   | 'workerCrashed'
   | 'storageFull'
+  | 'storageBlocked'
+  | 'shareRefused'
   | 'encoderUnsupported'
   | 'encodingFailed'
   | 'exportEmpty'

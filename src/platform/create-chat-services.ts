@@ -1,10 +1,9 @@
 import type { Services } from '@/services/services';
 
-import { watchConnectivity } from './connectivity';
 import { readFirebaseConfig } from './firebase/config';
 import { createLazyChatClient } from './firebase/lazy-chat-client';
 
-type ChatServices = Pick<Services, 'chatClient' | 'sharedVideoStore' | 'watchConnectivity'>;
+type ChatServices = Pick<Services, 'chatClient' | 'sharedVideoStore'>;
 
 /** The same on every platform. docs/chat.md says how to add a SharedVideoStore here. */
 export function createChatServices(): ChatServices {
@@ -12,6 +11,5 @@ export function createChatServices(): ChatServices {
   return {
     chatClient: config && createLazyChatClient(config),
     sharedVideoStore: null,
-    watchConnectivity,
   };
 }

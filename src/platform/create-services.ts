@@ -8,6 +8,7 @@ import { createPlaceFinder } from '@/core/places/place-finder';
 import { createSubjectRecognizer } from '@/core/recognition/create-subject-recognizer';
 import type { Services } from '@/services/services';
 
+import { watchConnectivity } from './connectivity';
 import { createChatServices } from './create-chat-services';
 import { keepScreenAwake } from './keep-screen-awake';
 import { readBundledAsset } from './native/bundled-assets';
@@ -36,6 +37,7 @@ export function createServices({
     billing: null,
     legalLinks: createLegalLinks(),
     ...createChatServices(),
+    watchConnectivity,
     // A phone runs one instance of the app, so no other writer exists.
     keyValueStore: { ...AsyncStorage, subscribeToExternalChanges: () => () => undefined },
     cacheStore,

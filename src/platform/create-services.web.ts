@@ -7,6 +7,7 @@ import { createChatServices } from './create-chat-services';
 import { keepScreenAwake } from './keep-screen-awake';
 import { createLegalLinks } from './legal-links';
 import { createCacheStore } from './web/cache-store';
+import { watchBrowserConnectivity } from './web/connectivity';
 import { createVideoFileStore } from './web/export/video-file-store';
 import { createVideoWriter } from './web/export/video-writer';
 import { createKeyValueStore } from './web/key-value-store';
@@ -24,6 +25,7 @@ export function createServices(): Services {
     billing: null,
     legalLinks: createLegalLinks(),
     ...createChatServices(),
+    watchConnectivity: watchBrowserConnectivity,
     keyValueStore: createKeyValueStore(),
     cacheStore,
     photoLibrary: createPhotoLibrary(cacheStore),

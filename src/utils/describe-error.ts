@@ -12,6 +12,8 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   modelUnavailable: 'Automatic alignment couldn’t start. Try again, or place the markers yourself.',
   workerCrashed: 'That stopped unexpectedly. Close other apps or tabs and try again.',
   storageFull: 'Not enough space. Free up some storage and try again.',
+  storageBlocked: 'This browser window can’t store videos. Use a window that isn’t private.',
+  shareRefused: 'Your browser won’t share this video. It may be too large, so download it instead.',
   encoderUnsupported: 'This device can’t make a video with these settings.',
   encodingFailed: 'The video couldn’t be made. Try again, or choose a lower resolution.',
   exportEmpty: 'There are no aligned photos to export.',

@@ -14,7 +14,7 @@ const REASON_TEXTS: Record<ImportFailure['reason'], string> = {
   corrupt: 'The file is damaged and can’t be opened.',
   tooLarge: 'It’s larger than 250 megapixels or 500 MB.',
   storageFull: 'Not enough space. Free up some storage and add it again.',
-  interrupted: 'It couldn’t be read just now. Add it again.',
+  interrupted: 'It couldn’t be read or stored. Add it again, in a window that isn’t private.',
 };
 
 interface ImportFailureDialogProps extends ImportResult {

@@ -1,8 +1,8 @@
-import { type DBSchema, type IDBPDatabase, openDB } from 'idb';
+import type { DBSchema } from 'idb';
 
 import { CACHE_NAMESPACES, type CacheKey, type CacheStore } from '@/core/cache-store';
 
-import { createPrefixRange, isQuotaError } from './indexed-db';
+import { createDatabaseGetter, createPrefixRange, isQuotaError } from './indexed-db';
 
 interface CacheSchema extends DBSchema {
   entries: {
@@ -17,13 +17,9 @@ const serializeKey = (key: CacheKey): string[] => [key.namespace, key.assetId, k
 
 /** Works on the main thread and in workers. The database is opened on first use. */
 export function createCacheStore(): CacheStore {
-  let connection: Promise<IDBPDatabase<CacheSchema>> | undefined;
-  const getDatabase = (): Promise<IDBPDatabase<CacheSchema>> =>
-    (connection ??= openDB<CacheSchema>('beatlock-cache', 1, {
-      upgrade: (database) =>
-        database.createObjectStore('entries').createIndex('bySize', ['namespace', 'byteCount']),
-      terminated: () => (connection = undefined),
-    }));
+  const getDatabase = createDatabaseGetter<CacheSchema>('beatlock-cache', (database) =>
+    database.createObjectStore('entries').createIndex('bySize', ['namespace', 'byteCount']),
+  );
 
   return {
     async read(key) {

@@ -1,6 +1,10 @@
-/** The directory of exported videos in the origin private file system. */
+import { AppError } from '@/core/errors';
+
+/** A private window of Firefox or Safari has no origin private file system. */
 export async function getVideoDirectory(): Promise<FileSystemDirectoryHandle> {
-  const rootDirectory = await navigator.storage.getDirectory();
+  const rootDirectory = await navigator.storage.getDirectory().catch((cause: unknown) => {
+    throw new AppError('storageBlocked', `getDirectory failed: ${cause}`, { cause });
+  });
   return rootDirectory.getDirectoryHandle('videos', { create: true });
 }
 

@@ -1,3 +1,4 @@
+import { AppError } from '@/core/errors';
 import { getVideoFileName } from '@/core/export/file-name';
 import type { VideoFileStore } from '@/core/export/types';
 
@@ -67,9 +68,10 @@ export function createVideoFileStore(): VideoFileStore {
       const blob = openFiles.get(localUri) ?? (await (await fetch(localUri)).blob());
       try {
         await navigator.share(createShareData([blob], title));
-      } catch (error) {
-        const isDismissed = error instanceof DOMException && error.name === 'AbortError';
-        if (!isDismissed) throw error;
+      } catch (cause) {
+        const isDismissed = cause instanceof DOMException && cause.name === 'AbortError';
+        // Chromium refuses a file above 50 MiB, although `canShare` accepts it.
+        if (!isDismissed) throw new AppError('shareRefused', `share failed: ${cause}`, { cause });
       }
     },
   };

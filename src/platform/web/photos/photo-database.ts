@@ -1,10 +1,10 @@
-import { type DBSchema, type IDBPDatabase, openDB } from 'idb';
+import type { DBSchema } from 'idb';
 
 import { AppError } from '@/core/errors';
 import { getCaptureTimeMs } from '@/core/photo/metadata';
 import type { Album, AssetMetadata, AssetQuery, LibraryAsset } from '@/services/photo-library';
 
-import { createPrefixRange } from '../indexed-db';
+import { createDatabaseGetter, createPrefixRange } from '../indexed-db';
 
 /** The album that holds every photo. A directory's name is never empty. */
 const LIBRARY_ALBUM_ID = '';
@@ -29,19 +29,11 @@ export interface StoredPhoto {
   readonly metadata: AssetMetadata;
 }
 
-let connection: Promise<IDBPDatabase<PhotoSchema>> | undefined;
-
-export function getPhotoDatabase(): Promise<IDBPDatabase<PhotoSchema>> {
-  return (connection ??= openDB<PhotoSchema>('beatlock-photos', 1, {
-    upgrade(database) {
-      database.createObjectStore('files');
-      database.createObjectStore('albums', { keyPath: 'id' });
-      const assets = database.createObjectStore('assets');
-      assets.createIndex('bySortKey', 'sortKeys', { multiEntry: true });
-    },
-    terminated: () => (connection = undefined),
-  }));
-}
+export const getPhotoDatabase = createDatabaseGetter<PhotoSchema>('beatlock-photos', (database) => {
+  database.createObjectStore('files');
+  database.createObjectStore('albums', { keyPath: 'id' });
+  database.createObjectStore('assets').createIndex('bySortKey', 'sortKeys', { multiEntry: true });
+});
 
 /** Rejects with `photoMissing` when `storeName` has no record for `assetId`. */
 export async function readPhotoRecord<StoreName extends 'files' | 'assets'>(

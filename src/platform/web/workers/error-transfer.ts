@@ -2,9 +2,9 @@ import { transferHandlers } from 'comlink';
 
 import { AppError, type ErrorCode, getErrorCode } from '@/core/errors';
 
-interface SerializedError {
+/** Plain data: an Error whose `cause` cannot be cloned would lose its code. */
+interface SerializedError extends Pick<Error, 'name' | 'message' | 'stack'> {
   readonly code: ErrorCode | null;
-  readonly error: Error;
 }
 
 /** Replaces Comlink's handler for thrown values, which drops the code of an AppError. */
@@ -14,11 +14,11 @@ export function registerErrorTransfer(): void {
   transferHandlers.set('throw', {
     canHandle: defaultHandler.canHandle,
     serialize({ value }: { value: unknown }): [SerializedError, Transferable[]] {
-      const error = value instanceof Error ? value : new Error(String(value));
-      return [{ code: getErrorCode(value), error }, []];
+      const { name, message, stack } = value instanceof Error ? value : new Error(String(value));
+      return [{ code: getErrorCode(value), name, message, stack }, []];
     },
-    deserialize({ code, error }: SerializedError): never {
-      throw code ? new AppError(code, error.message, { cause: error }) : error;
+    deserialize({ code, message, ...fields }: SerializedError): never {
+      throw Object.assign(code ? new AppError(code, message) : new Error(message), fields);
     },
   });
 }
