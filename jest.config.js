@@ -1,6 +1,8 @@
 const sharedConfig = {
   moduleNameMapper: { '^@/assets/(.*)$': '<rootDir>/assets/$1', '^@/(.*)$': '<rootDir>/src/$1' },
-  roots: ['src', 'dev', 'scripts', 'modules', 'plugins', 'functions/test'].map((name) => `<rootDir>/${name}`),
+  roots: ['src', 'dev', 'scripts', 'modules', 'plugins', 'functions/test'].map(
+    (name) => `<rootDir>/${name}`,
+  ),
   modulePathIgnorePatterns: ['<rootDir>/dev/dist', '<rootDir>/dev/public'],
 };
 
