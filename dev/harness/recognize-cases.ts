@@ -41,6 +41,7 @@ export async function recognizeCases(
 ): Promise<SubjectResult[][]> {
   const services = {
     subjectRecognizer,
+    photoLibrary: {},
     keyValueStore: createMemoryKeyValueStore(),
     createId: () => crypto.randomUUID(),
   };

@@ -1,29 +1,20 @@
 import * as logger from 'firebase-functions/logger';
 import { defineSecret } from 'firebase-functions/params';
 
-import { CALL_TIMEOUT_MS, SIGN_IN_CODE } from '@/core/chat/limits';
+import { SIGN_IN_CODE } from '@/core/chat/limits';
 
 import { createRefusal } from './refusal';
 
 const smtpUrl = defineSecret('SMTP_URL');
 const smtpSender = defineSecret('SMTP_SENDER');
 
-/** nodemailer's defaults, 30 s to 10 minutes, outlast both the caller and the function. */
-const SMTP_TIMEOUT_MS = (2 * CALL_TIMEOUT_MS) / 3;
-
 export const mailSecrets = [smtpUrl, smtpSender];
 
 export async function sendCodeMessage(email: string, code: string): Promise<void> {
   // Every function shares this bundle, and only one of them needs the library at its cold start.
-  const { createTransport } = await import('nodemailer');
+  const { createSmtpTransport } = await import('./smtp-transport');
   try {
-    await createTransport({
-      url: smtpUrl.value(),
-      dnsTimeout: SMTP_TIMEOUT_MS,
-      connectionTimeout: SMTP_TIMEOUT_MS,
-      greetingTimeout: SMTP_TIMEOUT_MS,
-      socketTimeout: SMTP_TIMEOUT_MS,
-    }).sendMail({
+    await createSmtpTransport(smtpUrl.value()).sendMail({
       from: smtpSender.value(),
       to: { name: '', address: email },
       subject: `${code} is your Beatlock code`,

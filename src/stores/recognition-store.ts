@@ -29,7 +29,9 @@ export interface RecognitionState {
 
 export type RecognitionStore = StoreApi<RecognitionState>;
 
-type RecognitionServices = Pick<Services, 'keyValueStore' | 'subjectRecognizer' | 'photoLibrary'>;
+interface RecognitionServices extends Pick<Services, 'keyValueStore' | 'subjectRecognizer'> {
+  readonly photoLibrary: Pick<Services['photoLibrary'], 'getRevision'>;
+}
 
 const CRASH_COUNTS_KEY = 'recognition-crash-counts';
 
