@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
 
 import { getErrorCode, throwIfAborted } from '../errors';
+import { createRectMatrix } from '../geometry/matrix';
 import { deriveFromProxy, type ImageContext } from '../preview/proxy';
 import type { AlignedPhoto } from '../project/photos';
-import { createImageScene } from '../scene/image-scene';
 import { getAlignmentMatrix } from '../scene/placement';
 import type { RasterImage, Rasterizer } from '../scene/rasterizer';
 import type { Scene } from '../scene/types';
@@ -32,15 +32,20 @@ export function computeLuma(red: number, green: number, blue: number): number {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-async function renderLuma(
-  rasterizer: Rasterizer,
-  scene: Scene,
-  image: RasterImage,
-): Promise<Uint8ClampedArray> {
-  const { data } = await rasterizer.renderPixels(scene, () => image);
-  return new Uint8ClampedArray(data.length / 4).map((_, index) =>
-    computeLuma(data[4 * index]!, data[4 * index + 1]!, data[4 * index + 2]!),
-  );
+/** One scene holds both parts, so that the proxy's mipmaps are built once. */
+function buildMeasurementScene(photo: AlignedPhoto): Scene {
+  const side = SUBJECT_CROP_SIZE;
+  const source = { assetId: photo.assetId, variant: 'photo' } as const;
+  const matrices = [
+    // The crop is 3.2 anchor distances wide, and centred slightly below the anchors, as a face is.
+    getAlignmentMatrix({ ...photo, rotation: 0 }, [side / 2, side * 0.47], side / 3.2),
+    createRectMatrix({ x: 0, y: side, width: GRID_SIZE, height: GRID_SIZE }),
+  ];
+  return {
+    width: side,
+    height: side + GRID_SIZE,
+    layers: matrices.map((matrix) => ({ type: 'image', source, matrix })),
+  };
 }
 
 /** Returns [subjectLuma, sharpness, ...lumaGrid]. */
@@ -50,28 +55,22 @@ async function measurePhoto(
   proxy: RasterImage,
 ): Promise<Uint8Array> {
   const side = SUBJECT_CROP_SIZE;
-  // The crop is 3.2 anchor distances wide, and centred slightly below the anchors, as a face is.
-  const matrix = getAlignmentMatrix({ ...photo, rotation: 0 }, [side / 2, side * 0.47], side / 3.2);
-  const crop = await renderLuma(
-    rasterizer,
-    createImageScene({ width: side, height: side }, matrix),
-    proxy,
+  const { data } = await rasterizer.renderPixels(buildMeasurementScene(photo), () => proxy);
+  const lumas = new Uint8ClampedArray(data.length / 4).map((_, index) =>
+    computeLuma(data[4 * index]!, data[4 * index + 1]!, data[4 * index + 2]!),
   );
-  const grid = await renderLuma(
-    rasterizer,
-    createImageScene({ width: GRID_SIZE, height: GRID_SIZE }),
-    proxy,
-  );
+  const grid = lumas.subarray(side * side).filter((_, index) => index % side < GRID_SIZE);
+
   let [lumaSum, laplacianSum, weightSum] = [0, 0, 0];
   for (let row = 1; row < side - 1; row++) {
     for (let column = 1; column < side - 1; column++) {
       const index = row * side + column;
-      const luma = crop[index]!;
+      const luma = lumas[index]!;
       // Pixels outside the photo are black.
       if (luma === 0) continue;
       const weight = CENTER_WEIGHTS[row]! * CENTER_WEIGHTS[column]!;
       const neighborSum =
-        crop[index - 1]! + crop[index + 1]! + crop[index - side]! + crop[index + side]!;
+        lumas[index - 1]! + lumas[index + 1]! + lumas[index - side]! + lumas[index + side]!;
       weightSum += weight;
       lumaSum += weight * luma;
       laplacianSum += weight * Math.abs(4 * luma - neighborSum);

@@ -25,7 +25,10 @@ async function createRenderRequest(scene: Scene, getImage: ImageLookup): Promise
   return transfer({ scene, bitmaps }, [...bitmaps.values()]);
 }
 
-/** The page's rasterizer. Its images live on the main thread; workers decode, draw and encode. */
+/**
+ * The page's rasterizer. Its images live on the main thread; workers decode and encode. The page
+ * reads pixels of small scenes only, and drawing those costs less than sending their images.
+ */
 export function createPooledRasterizer(): Rasterizer {
   const decodeWorkerCount = getWorkerCount(MAX_DECODE_WORKER_COUNT);
   const decodePool = createWorkerPool<RasterizerWorkerApi>(createWorker, decodeWorkerCount);
@@ -35,10 +38,6 @@ export function createPooledRasterizer(): Rasterizer {
     ...createCanvasRasterizer((assetId, maxSize) =>
       decodePool.runTask((api) => api.decodePhoto(assetId, maxSize)),
     ),
-    async renderPixels(scene, getImage) {
-      const request = await createRenderRequest(scene, getImage);
-      return renderPool.runTask((api) => api.renderPixels(request));
-    },
     async renderJpeg(scene, getImage, quality) {
       const request = await createRenderRequest(scene, getImage);
       return renderPool.runTask((api) => api.renderJpeg(request, quality));

@@ -17,33 +17,22 @@ export interface RenderRequest {
 
 const rasterizer = createCanvasRasterizer(decodePhoto);
 
-async function consumeBitmaps<Result>(
-  bitmaps: RenderRequest['bitmaps'],
-  render: (getImage: ImageLookup) => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await render((source) => {
-      const bitmap = bitmaps.get(source);
-      return bitmap && new BitmapImage(bitmap);
-    });
-  } finally {
-    for (const bitmap of bitmaps.values()) bitmap.close();
-  }
-}
-
 const api = {
   async decodePhoto(assetId: string, maxSize: number) {
     const photo = await decodePhoto(assetId, maxSize);
     return transfer(photo, [photo.bitmap]);
   },
-  async renderPixels({ scene, bitmaps }: RenderRequest) {
-    const pixels = await consumeBitmaps(bitmaps, (getImage) =>
-      rasterizer.renderPixels(scene, getImage),
-    );
-    return transfer(pixels, [pixels.data.buffer]);
+  async renderJpeg({ scene, bitmaps }: RenderRequest, quality: number) {
+    const getImage: ImageLookup = (source) => {
+      const bitmap = bitmaps.get(source);
+      return bitmap && new BitmapImage(bitmap);
+    };
+    try {
+      return await rasterizer.renderJpeg(scene, getImage, quality);
+    } finally {
+      for (const bitmap of bitmaps.values()) bitmap.close();
+    }
   },
-  renderJpeg: ({ scene, bitmaps }: RenderRequest, quality: number) =>
-    consumeBitmaps(bitmaps, (getImage) => rasterizer.renderJpeg(scene, getImage, quality)),
 };
 
 export type RasterizerWorkerApi = typeof api;
