@@ -61,6 +61,17 @@ test('a stacked background holds nine photos and decodes one more for each still
   expect(liveImages.size).toBe(0);
 });
 
+test('the next still is drawn while the encoder works, and an encoder failure ends the loop', async () => {
+  const { decodePhoto, liveImages, runEncoding } = await createEncoding(5, {});
+  const appendFrames = jest.fn(async () => {
+    await new Promise(setImmediate);
+    throw new Error(`failed after ${decodePhoto.mock.calls.length} decodes`);
+  });
+  await expect(runEncoding(appendFrames)).rejects.toThrow('failed after 2 decodes');
+  expect(appendFrames).toHaveBeenCalledTimes(1);
+  expect(liveImages.size).toBe(0);
+});
+
 test('no image outlives a decoding failure or a cancellation', async () => {
   const { decodePhoto, liveImages, runEncoding } = await createEncoding(12, {
     background: { type: 'stack' },

@@ -10,14 +10,14 @@ const STILL_CACHE_BYTE_COUNT = 100e6;
 export interface EncodeStillsOptions {
   readonly rasterizer: Rasterizer;
   readonly signal?: AbortSignal;
-  /** Called once for each slot. `pixels` may be passed again, so it must stay unchanged. */
+  /** Called for one slot at a time. `pixels` may be passed again, so it must stay unchanged. */
   appendFrames(pixels: RgbaPixels, frameCount: number): Promise<void>;
   onProgress(fraction: number): void;
 }
 
 /**
- * Feeds every slot to an encoder in order. The first stills that fit the cache stay in it until
- * their last slot, and the others are drawn again: LRU would never hit on a repeating sequence.
+ * Feeds every slot to an encoder in order, and draws the next still meanwhile. The first stills that
+ * fit the cache stay in it until their last slot: LRU would never hit on a repeating sequence.
  */
 export async function encodeStills(
   { scenes, slots }: ExportPlan,
@@ -36,6 +36,7 @@ export async function encodeStills(
     return rasterizer.renderPixels(scene, getImage);
   }
 
+  let encoding = Promise.resolve();
   try {
     for (const [slotIndex, { sceneIndex, frameCount }] of slots.entries()) {
       throwIfAborted(signal);
@@ -45,9 +46,14 @@ export async function encodeStills(
       } else if ((cachedStills.size + 1) * pixels.data.length <= STILL_CACHE_BYTE_COUNT) {
         cachedStills.set(sceneIndex, pixels);
       }
-      await appendFrames(pixels, frameCount);
-      onProgress((slotIndex + 1) / slots.length);
+      await encoding;
+      encoding = appendFrames(pixels, frameCount).then(() =>
+        onProgress((slotIndex + 1) / slots.length),
+      );
+      // Marks a rejection as handled. It is thrown once the next still is drawn.
+      void Promise.allSettled([encoding]);
     }
+    await encoding;
   } finally {
     imageLoader.dispose();
   }
