@@ -11,12 +11,8 @@ import {
   restoreSnapshot,
   stepHistory,
 } from '@/core/project/history';
-import {
-  MAX_PROJECT_NAME_LENGTH,
-  type PhotoInput,
-  type Project,
-  projectSchema,
-} from '@/core/project/schema';
+import { truncateProjectName } from '@/core/project/name';
+import { type PhotoInput, type Project, projectSchema } from '@/core/project/schema';
 import { type ProjectSummary, summarizeProject } from '@/core/project/summary';
 import type { RecognitionResult } from '@/core/recognition/types';
 import {
@@ -216,8 +212,7 @@ export function createProjectStore(
       async duplicateProject(projectId) {
         const source = await get().loadProject(projectId);
         if (!source) return null;
-        const suffix = ' copy';
-        const name = source.name.slice(0, MAX_PROJECT_NAME_LENGTH - suffix.length) + suffix;
+        const name = truncateProjectName(source.name, ' copy');
         const createdAt = new Date().toISOString();
         return insertProject({ ...source, id: createId(), name, createdAt, updatedAt: createdAt });
       },

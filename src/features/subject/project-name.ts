@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { MAX_PROJECT_NAME_LENGTH } from '@/core/project/schema';
+import { truncateProjectName } from '@/core/project/name';
 import type { Selection } from '@/stores/selection-store';
 
 function formatDateRange(startMs: number, endMs: number): string {
@@ -18,7 +18,7 @@ export function suggestProjectName(
   { album, assets }: Pick<Selection, 'album' | 'assets'>,
 ): string {
   const title = subjectText ?? album?.title.trim();
-  if (title) return title.slice(0, MAX_PROJECT_NAME_LENGTH);
+  if (title) return truncateProjectName(title);
   const timesMs = assets.flatMap(({ captureTimeMs }) => captureTimeMs ?? []);
   return timesMs.length > 0
     ? formatDateRange(Math.min(...timesMs), Math.max(...timesMs))
@@ -29,8 +29,7 @@ export function suggestProjectName(
 export function createUniqueName(name: string, existingNames: readonly string[]): string {
   let uniqueName = name;
   for (let ordinal = 2; existingNames.includes(uniqueName); ordinal++) {
-    const suffix = ` ${ordinal}`;
-    uniqueName = name.slice(0, MAX_PROJECT_NAME_LENGTH - suffix.length) + suffix;
+    uniqueName = truncateProjectName(name, ` ${ordinal}`);
   }
   return uniqueName;
 }
