@@ -2,7 +2,13 @@ import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
-export const MAX_PHOTO_PIXEL_COUNT = 250_000_000;
+import type { Size } from '../geometry/types';
+
+const MAX_PHOTO_PIXEL_COUNT = 250_000_000;
+
+export function exceedsPixelLimit(size: Size | null): boolean {
+  return size !== null && size.width * size.height > MAX_PHOTO_PIXEL_COUNT;
+}
 
 export interface Coordinates {
   readonly latitude: number;

@@ -8,7 +8,7 @@ import { Platform, Image as ReactNativeImage } from 'react-native';
 import { AppError } from '@/core/errors';
 import { limitSize } from '@/core/geometry/size';
 import type { Size } from '@/core/geometry/types';
-import { MAX_PHOTO_PIXEL_COUNT } from '@/core/photo/metadata';
+import { exceedsPixelLimit } from '@/core/photo/metadata';
 
 import { isStorageFull } from '../is-storage-full';
 import type { PhotoDecoder } from '../skia/rasterizer';
@@ -33,7 +33,7 @@ type ImageLoader = (
 ) => Promise<{ image: ImageRef; originalSize: Size }>;
 
 function checkPixelCount({ width, height }: Size): void {
-  if (width * height > MAX_PHOTO_PIXEL_COUNT) {
+  if (exceedsPixelLimit({ width, height })) {
     throw new AppError('photoTooLarge', `the photo has ${width} x ${height} pixels`);
   }
 }

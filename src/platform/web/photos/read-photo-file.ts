@@ -6,7 +6,8 @@ import {
   SIGNATURE_BYTE_COUNT,
 } from '@/core/photo/file-format';
 import { readFileTags } from '@/core/photo/file-tags';
-import { MAX_PHOTO_PIXEL_COUNT } from '@/core/photo/metadata';
+import { readFrameSize } from '@/core/photo/frame-size';
+import { exceedsPixelLimit } from '@/core/photo/metadata';
 import type { ImportFailure } from '@/services/photo-library';
 
 import { decodeHeic } from './decode-heic';
@@ -38,7 +39,7 @@ export async function readImageBytes(file: Blob): Promise<Uint8Array<ArrayBuffer
 export async function preparePhoto(bytes: Uint8Array<ArrayBuffer>): Promise<StoredPhoto> {
   const format = detectImageFormat(bytes);
   const { size, orientation, takenAt, gps, hasP3Profile } = readFileTags(bytes.buffer);
-  if (size && size.width * size.height > MAX_PHOTO_PIXEL_COUNT) throw new ImportError('tooLarge');
+  if ([size, readFrameSize(bytes)].some(exceedsPixelLimit)) throw new ImportError('tooLarge');
   const createPhoto = (blob: Blob, { width, height }: Size): StoredPhoto => ({
     blob,
     metadata: { width, height, takenAt, gps },
