@@ -11,6 +11,7 @@ import { readPhotoInputs } from '@/stores/photo-metadata';
 import { useStores } from '@/stores/stores-context';
 import { formatCount } from '@/utils/format';
 
+import { useFacePrefetch } from './use-face-prefetch';
 import type { PhotoSelection } from './use-photo-selection';
 
 interface PickerActionsProps {
@@ -23,6 +24,7 @@ export function PickerActions({ project, selection }: PickerActionsProps): React
   const stores = useStores();
   const { push, replace, goBack } = useNavigate();
   const count = selection.assets.length;
+  useFacePrefetch(project ? undefined : selection.assets[0]?.id);
 
   async function submitSelection(): Promise<void> {
     // The tier can have ended since the photos were selected.

@@ -14,7 +14,7 @@ const createWorker = (): Worker => new Worker(new URL('./recognizer.worker', win
 export function createPooledRecognizer(): SubjectRecognizer {
   const concurrency = Math.max(1, getWorkerCount(MAX_WORKER_COUNT + 1) - 1);
   const pool = createWorkerPool<RecognizerWorkerApi>(createWorker, concurrency);
-  let activeRequestCount = 0;
+  const activeDetections = new Map<string, Promise<Detection>>();
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function detectInWorker(
@@ -46,12 +46,17 @@ export function createPooledRecognizer(): SubjectRecognizer {
     concurrency,
     async detect(request, signal) {
       clearTimeout(idleTimer);
-      activeRequestCount += 1;
+      const requestKey = JSON.stringify(Object.entries(request).sort());
+      // A repeated request waits and then reads the cached result, instead of starting a worker.
+      const detection = Promise.allSettled([activeDetections.get(requestKey)]).then(() =>
+        detectInWorker(request, signal),
+      );
+      activeDetections.set(requestKey, detection);
       try {
-        return await detectInWorker(request, signal);
+        return await detection;
       } finally {
-        activeRequestCount -= 1;
-        if (activeRequestCount === 0)
+        if (activeDetections.get(requestKey) === detection) activeDetections.delete(requestKey);
+        if (activeDetections.size === 0)
           idleTimer = setTimeout(pool.terminateWorkers, IDLE_TIMEOUT_MS);
       }
     },
