@@ -1,11 +1,19 @@
-import { getEffectiveSettings, getPhotoLimit, type Tier } from '../entitlement/limits';
+import {
+  BITRATE_RANGE_MBPS,
+  getEffectiveSettings,
+  getPhotoLimit,
+  type Tier,
+} from '../entitlement/limits';
 import type { AssetAvailability } from '../photo/availability';
 import { type AlignedPhoto, countPhotosByStatus, isIncluded } from '../project/photos';
 import type { Project } from '../project/schema';
 import { getOutputSize } from '../scene/output-size';
 import { canShowEveryPhoto } from '../timeline/timeline';
-import { getDurationMs, MAX_DURATION_MS } from '../timeline/timing';
+import { getDurationMs, getPhotoDurationMs, MAX_DURATION_MS } from '../timeline/timing';
 import type { EncoderSettings, ExportSettings } from './types';
+
+/** Each slot starts with a key frame, and H.264 cannot fit a recognisable photo in less. */
+const MIN_SLOT_BITS_PER_PIXEL = 0.12;
 
 /** The project holds the requested signature. */
 export type RequestedSettings = Partial<Omit<ExportSettings, 'signatureKind'>>;
@@ -38,6 +46,16 @@ export function getEncoderSettings(
   return { ...getOutputSize(aspect, resolution), fps, bitrateMbps };
 }
 
+/** Exceeds the minimum of `BITRATE_RANGE_MBPS` for short slots at a high resolution. */
+export function getMinBitrateMbps(
+  project: Project,
+  resolution: ExportSettings['resolution'],
+): number {
+  const { width, height } = getOutputSize(project.aspect, resolution);
+  const bitsPerMs = (MIN_SLOT_BITS_PER_PIXEL * width * height) / getPhotoDurationMs(project);
+  return Math.max(BITRATE_RANGE_MBPS.min, Math.ceil(bitsPerMs / 1000));
+}
+
 function getRefusal(tier: Tier, photoCount: number, durationMs: number): ExportSummary['refusal'] {
   if (photoCount === 0) return 'exportEmpty';
   if (photoCount > getPhotoLimit(tier)) return 'exportOverLimit';
@@ -50,11 +68,14 @@ export function summarizeExport(
   availability: ReadonlyMap<string, AssetAvailability> = new Map(),
 ): ExportSummary {
   const { fps } = requestedSettings;
-  const settings = getEffectiveSettings(tier, {
+  const tierSettings = getEffectiveSettings(tier, {
     ...requestedSettings,
     fps: fps && canShowEveryPhoto(project, fps) ? fps : undefined,
     signatureKind: project.signatureKind,
   });
+  const minBitrateMbps = getMinBitrateMbps(project, tierSettings.resolution);
+  const bitrateMbps = Math.max(tierSettings.bitrateMbps, minBitrateMbps);
+  const settings = { ...tierSettings, bitrateMbps };
   const absentCounts = { missing: 0, inaccessible: 0 };
   const presentPhotos = [];
   for (const photo of project.photos) {

@@ -11,6 +11,7 @@ import {
   getEffectiveSettings,
   type PaywallReason,
 } from '@/core/entitlement/limits';
+import { getMinBitrateMbps } from '@/core/export/summary';
 import { type ExportSettings, FRAME_RATES, RESOLUTIONS } from '@/core/export/types';
 import type { Project } from '@/core/project/schema';
 import { canShowEveryPhoto } from '@/core/timeline/timeline';
@@ -45,11 +46,15 @@ function describeDisabledOptions(
     })),
     ...frameRates.filter((fps) => !isSupported({ fps })).map((fps) => ({ ...settings, fps })),
   ].map(({ resolution, fps }) => `${formatResolution(resolution)} at ${fps} fps`);
+  const minBitrateMbps = getMinBitrateMbps(project, settings.resolution);
   return [
     ...(formats.length > 0 ? [`This device can’t make ${formats.join(' or ')}.`] : []),
     ...frameRates
       .filter((fps) => !canShowEveryPhoto(project, fps))
       .map((fps) => `${fps} fps is too slow to show every photo at this speed.`),
+    ...(isPro && minBitrateMbps > BITRATE_RANGE_MBPS.min
+      ? [`This resolution and speed need at least ${formatBitrate(minBitrateMbps)}.`]
+      : []),
   ].join(' ');
 }
 
@@ -99,7 +104,10 @@ export function ExportOptions(props: ExportOptionsProps): ReactElement {
             <Slider
               label="Bitrate"
               value={settings.bitrateMbps}
-              range={BITRATE_RANGE_MBPS}
+              range={{
+                ...BITRATE_RANGE_MBPS,
+                min: getMinBitrateMbps(project, settings.resolution),
+              }}
               step={1}
               formatValue={formatBitrate}
               onChange={(bitrateMbps) => updateSettings({ bitrateMbps })}

@@ -99,6 +99,7 @@ test('gives the reason for each option that is disabled', async () => {
   await screen.findByText(/can’t make 4K at 30 fps. 24 fps is too slow/);
   expect(screen.getByRole('radio', { name: '4K' })).toBeDisabled();
   expect(screen.getByRole('radio', { name: '24' })).toBeDisabled();
+  expect(screen.getByText(/need at least 7 Mbps/)).toBeTruthy();
   expect(screen.getByText(/Reels needs at least 3 seconds/)).toBeTruthy();
 });
 

@@ -1,10 +1,12 @@
 import { getFrameCount } from '@/core/export/slots';
 import type { ExportPlan } from '@/core/export/types';
+import type { Size } from '@/core/geometry/types';
 
 import type { EncoderConfig } from './encoder-config';
 import { checkConfigurationRecord, parseParameterSets } from './h264/parameter-sets';
 import { createSkipFrames } from './h264/skip-frames';
 import { createI420Frame } from './i420';
+import { applyLowPass } from './low-pass';
 import { createRateController } from './rate-control';
 import { checkReusable, createSegment, getPrefixByteCount, type Segment } from './segment';
 import { createStillEncoder, getDescriptionBytes, KEY_FRAME_COST } from './still-encoder';
@@ -25,6 +27,17 @@ export interface EncodedScene {
 
 /** Calls must not overlap. The caller closes `still`. */
 export type SceneEncoder = (sceneIndex: number, still: VideoFrame) => Promise<EncodedScene>;
+
+async function createFilteredStill(
+  still: VideoFrame,
+  size: Size,
+  radius: number,
+): Promise<VideoFrame> {
+  const planes = new Uint8Array(still.allocationSize());
+  await still.copyTo(planes);
+  applyLowPass(planes, size, radius);
+  return createI420Frame(planes, size);
+}
 
 /** Encodes each scene as one segment, so that the file stays within the plan's bitrate. */
 export async function createSceneEncoder(
@@ -74,30 +87,32 @@ export async function createSceneEncoder(
     ]);
   }
 
-  // The first key frame of an encoder has a fixed, low quality, so a blank frame takes it.
+  // An encoder's first key frame and first delta frame have a fixed quality, so they are blank.
   const blankStill = createI420Frame(new Uint8Array(width * height * 1.5).fill(128), config);
-  await encodePackets(blankStill, 1).finally(() => blankStill.close());
+  await encodePackets(blankStill, refinementCount > 0 ? 2 : 1).finally(() => blankStill.close());
   checkConfigurationRecord(getDescriptionBytes(encoder.getDecoderConfig()));
   // Without skip frames, the delta frames spend bits too.
   const rateController = createRateController(
     getParameterSets() ? bitrate : Math.min(bitrate, config.bitrate),
+    (slots.length * slotBitCount) / 8,
   );
 
-  return async (sceneIndex, still) => {
-    const frameCounts = frameCountsByScene[sceneIndex] ?? [];
-    for (;;) {
-      if (bitrate !== rateController.getBitrate()) {
-        bitrate = rateController.getBitrate();
-        encoder.setBitrate(bitrate);
-      }
-      const segment = await encodeSegment(still, Math.max(...frameCounts));
-      const byteCount = frameCounts.reduce(
-        (sum, count) => sum + getPrefixByteCount(segment, count),
-        0,
-      );
-      if (rateController.acceptSegment(byteCount, (frameCounts.length * slotBitCount) / 8)) {
-        return { sceneIndex, segment, decoderConfig: encoder.getDecoderConfig() };
-      }
+  return async function encodeScene(sceneIndex, still): Promise<EncodedScene> {
+    if (bitrate !== rateController.getBitrate()) {
+      bitrate = rateController.getBitrate();
+      encoder.setBitrate(bitrate);
     }
+    const frameCounts = frameCountsByScene[sceneIndex] ?? [];
+    const segment = await encodeSegment(still, Math.max(...frameCounts));
+    const result = rateController.evaluateSegment(
+      frameCounts.reduce((sum, count) => sum + getPrefixByteCount(segment, count), 0),
+      (frameCounts.length * slotBitCount) / 8,
+    );
+    if (result === 'accepted') {
+      return { sceneIndex, segment, decoderConfig: encoder.getDecoderConfig() };
+    }
+    if (result === 'bitrateLowered') return encodeScene(sceneIndex, still);
+    const filteredStill = await createFilteredStill(still, config, result);
+    return encodeScene(sceneIndex, filteredStill).finally(() => filteredStill.close());
   };
 }
