@@ -44,7 +44,7 @@ test('size and quality rise with the bitrate, and short slots of grainy photos s
       '-i',
       getSamplePath(sampleId),
       '-vf',
-      'scale=720:720,noise=c0s=40',
+      'scale=720:720,noise=c0s=70',
       '-q:v',
       '2',
       file,
@@ -68,7 +68,7 @@ test('size and quality rise with the bitrate, and short slots of grainy photos s
   }
 });
 
-test('JPEGs that are decoded at a reduced scale keep each EXIF orientation and their Display P3 colours', async ({
+test('JPEGs that are decoded at a reduced scale keep each EXIF orientation at each rotation, and their Display P3 colours', async ({
   page,
 }) => {
   await openApp(page, '/', { tier: 'pro' });
@@ -86,7 +86,18 @@ test('JPEGs that are decoded at a reduced scale keep each EXIF orientation and t
     photos.push({ file, anchors: CENTERED_ANCHORS });
   }
   const projectId = await createProjectFromFiles(page, photos, { ...FULL_FRAME, msPerPhoto: 67 });
-  const { videoPath } = await exportToFile(page, projectId, { resolution: 720 });
-  expect(readColorIndexes(videoPath, 0.25, 0.25)).toEqual(new Array(16).fill(0));
-  expect(readColorIndexes(videoPath, 0.75, 0.25)).toEqual(new Array(16).fill(1));
+  // For each clockwise quarter turn, the indexes of the top left and top right colours.
+  for (const [turnCount, [left, right]] of ['01', '20', '32', '13'].entries()) {
+    await page.evaluate(
+      ([id, rotation]) =>
+        harness.stores.projects.getState().editProject(id, (project) => ({
+          ...project,
+          photos: project.photos.map((photo) => ({ ...photo, rotation })),
+        })),
+      [projectId, 90 * turnCount],
+    );
+    const { videoPath } = await exportToFile(page, projectId, { resolution: 720 });
+    expect(readColorIndexes(videoPath, 0.25, 0.25).join('')).toBe(left.repeat(16));
+    expect(readColorIndexes(videoPath, 0.75, 0.25).join('')).toBe(right.repeat(16));
+  }
 });

@@ -60,7 +60,16 @@ test('every format decodes upright in all eight orientations, whatever its exten
     ),
   );
   await openApp(page);
-  const thumbnails = await readThumbnails(page, await importFiles(page, paths));
+  const assetIds = await importFiles(page, paths);
+  const listedAssets = await page.evaluate(
+    (query) => harness.services.photoLibrary.listAssets(query),
+    { albumId: null, offset: 0, limit: paths.length, order: 'oldestFirst' } as const,
+  );
+  expect(
+    listedAssets.map(({ id }) => paths[assetIds.indexOf(id)]),
+    'photos without a capture time are in the order of their names',
+  ).toEqual([...paths].sort());
+  const thumbnails = await readThumbnails(page, assetIds);
   for (const [index, thumbnail] of thumbnails.entries()) {
     const name = basename(paths[index]!);
     expect.soft(await sharp(thumbnail).metadata(), name).toMatchObject({ width: 96, height: 64 });

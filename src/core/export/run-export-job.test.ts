@@ -1,7 +1,8 @@
 import { createMemoryPhotoLibrary } from '../../../dev/testing/memory-photo-library';
 import { createTestServices } from '../../../dev/testing/create-test-services';
-import { buildProject } from '../../../dev/testing/project-builders';
+import { buildProject, LEVEL_ANCHORS } from '../../../dev/testing/project-builders';
 import { AppError } from '../errors';
+import { saveManualAnchors } from '../project/alignment-edits';
 import { getImageSources } from '../scene/build-scene';
 import { createExportJob, runExportJob } from './run-export-job';
 
@@ -64,6 +65,13 @@ test('skipped, failed and deleted photos are absent, also from a stacked backgro
   const job = await runJob(buildProject(photos, { background: { type: 'stack' }, repeatCount: 2 }));
   expect(job).toMatchObject({ state: 'done', photoCount: 2, durationMs: 1000 });
   expect(getExportedAssetIds().sort()).toEqual(['asset-0', 'asset-4']);
+});
+
+test('a failed photo is exported once its markers are saved', async () => {
+  const { runJob, getExportedAssetIds } = createExport();
+  const project = buildProject([{}, { alignStatus: 'failed', anchors: null }]);
+  await runJob(saveManualAnchors(project, 'photo-1', LEVEL_ANCHORS));
+  expect(getExportedAssetIds()).toEqual(['asset-0', 'asset-1']);
 });
 
 test('a plan holds each distinct still once', async () => {
