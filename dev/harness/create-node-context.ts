@@ -8,7 +8,7 @@ import { createMemoryCacheStore } from '../testing/memory-cache-store';
 import { createNodeRasterizer } from './create-node-rasterizer';
 import { ROOT_DIRECTORY } from './environment';
 
-function loadRuntime(): OnnxRuntime {
+export function loadRuntime(): OnnxRuntime {
   // Node's own loader is required, because Jest's rejects the runtime's dynamic import.
   const requireModule = process.getBuiltinModule('node:module').createRequire(__filename);
   const runtime: typeof import('onnxruntime-web') = requireModule('onnxruntime-web');

@@ -1,6 +1,8 @@
 import { foldText } from '../../src/core/recognition/text/fold-text';
 import { SEPARATOR } from '../../src/core/recognition/text/types';
 import { readPackageFile, writeModelFile } from './model-files';
+import { deferHeadUpsampling } from './onnx/defer-head-upsampling';
+import { factorPyramidConvolutions } from './onnx/factor-pyramid-convolutions';
 import { fuseLcnetBlocks } from './onnx/fuse-lcnet-blocks';
 import { DataType, OnnxGraph } from './onnx/onnx-graph';
 import { addRgbaInput, type Normalization, prependRgbaInput } from './onnx/rgba-input';
@@ -33,6 +35,8 @@ function loadGraph(fileName: string): OnnxGraph {
 /** Adds the input `contrastPercent`, and replaces the probability map with a `TextMask`. */
 function createDetectorModel(): Uint8Array {
   const graph = loadGraph(OCR_FILE_NAMES.detector);
+  deferHeadUpsampling(graph);
+  factorPyramidConvolutions(graph);
   const percent = graph.addCast(
     graph.addInput('contrastPercent', DataType.UINT8, [1]),
     DataType.FLOAT,
@@ -55,10 +59,19 @@ function createDetectorModel(): Uint8Array {
   });
 }
 
+/** The backbone's last pooling spans the three rows of a 48 px input. This one spans any number. */
+function generalizeLineHeight(graph: OnnxGraph): void {
+  const pooling = graph.nodes.find(({ opType }) => opType === 'AveragePool')!;
+  const row = graph.addNode('ReduceMean', pooling.input!, { axes: [2] });
+  const attributes = { kernel_shape: [1, 2], strides: [1, 2] };
+  graph.replaceNode(pooling, graph.addNode('AveragePool', [row], attributes));
+}
+
 /** Replaces the 6,625 classes of each step with the most probable ones, as folded code points. */
 function createRecognizerModel(): Uint8Array {
   const graph = loadGraph(OCR_FILE_NAMES.recognizer);
   prependRgbaInput(graph, NORMALIZATION);
+  generalizeLineHeight(graph);
 
   const codePoints = Int32Array.of(
     0,

@@ -13,37 +13,23 @@ const HARD_SWISH_OPERATORS = ['Add', 'Clip', 'Mul', 'Div'];
 export function fuseLcnetBlocks(graph: OnnxGraph): void {
   const nodes = [...graph.nodes];
 
-  /** Returns the successive consumers of `node` that have `opTypes`, or null. */
-  function findChain(node: onnx.INodeProto, opTypes: readonly string[]): onnx.INodeProto[] | null {
-    const chain = [node];
-    for (const opType of opTypes) {
-      const value = chain.at(-1)!.output![0]!;
-      const consumer = nodes.find(
-        (other) => other.opType === opType && other.input!.includes(value),
-      );
-      if (!consumer) return null;
-      chain.push(consumer);
-    }
-    return chain.slice(1);
-  }
-
   function getScalarOperand({ input, name }: onnx.INodeProto): number {
     const constant = nodes.find(
       ({ opType, output }) => opType === 'Constant' && input!.includes(output![0]!),
     );
-    const bytes = constant?.attribute?.[0]?.t?.rawData;
-    if (bytes?.length !== 4) throw new RangeError(`node ${name} must have one float operand`);
-    return Buffer.from(bytes).readFloatLE();
+    const values = constant && graph.readFloats(constant.output![0]!);
+    if (values?.length !== 1) throw new RangeError(`node ${name} must have one float operand`);
+    return values[0]!;
   }
 
   const addScalarOperation = (opType: string, value: string, scalar: number): string =>
     graph.addNode(opType, [value, graph.addFloats([scalar])]);
 
   for (const convolution of nodes.filter(({ opType }) => opType === 'Conv')) {
-    const affine = findChain(convolution, AFFINE_OPERATORS);
+    const affine = graph.findChain(convolution, AFFINE_OPERATORS);
     // The residual gates of the detector's neck have the same operators, but no bias.
     if (!affine || convolution.input!.length < 3) continue;
-    const activation = findChain(affine[1]!, [...HARD_SWISH_OPERATORS, ...AFFINE_OPERATORS]);
+    const activation = graph.findChain(affine[1]!, [...HARD_SWISH_OPERATORS, ...AFFINE_OPERATORS]);
     const [a = 1, b = 0, c = 1, d = 0] = [...affine, ...(activation?.slice(-2) ?? [])].map(
       getScalarOperand,
     );
@@ -60,6 +46,6 @@ export function fuseLcnetBlocks(graph: OnnxGraph): void {
       const gate = graph.addNode('HardSigmoid', [value], { alpha: { float: 1 / (6 * c) } });
       value = addScalarOperation('Add', graph.addNode('Mul', [value, gate]), d);
     }
-    Object.assign((activation ?? affine).at(-1)!, { opType: 'Identity', input: [value] });
+    graph.replaceNode((activation ?? affine).at(-1)!, value);
   }
 }

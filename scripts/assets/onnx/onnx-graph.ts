@@ -57,6 +57,38 @@ export class OnnxGraph {
     this.nodes.push({ opType: 'Identity', input: [value], output: [inputName] });
   }
 
+  getProducer(value: string): onnx.INodeProto {
+    const producer = this.nodes.find(({ output }) => output!.includes(value));
+    if (!producer) throw new RangeError(`value must be the output of a node, got ${value}`);
+    return producer;
+  }
+
+  /** Returns the successive consumers of `node` that have `opTypes`, or null. */
+  findChain(node: onnx.INodeProto, opTypes: readonly string[]): onnx.INodeProto[] | null {
+    const chain = [node];
+    for (const opType of opTypes) {
+      const value = chain.at(-1)!.output![0]!;
+      const consumer = this.nodes.find(
+        (other) => other.opType === opType && other.input!.includes(value),
+      );
+      if (!consumer) return null;
+      chain.push(consumer);
+    }
+    return chain.slice(1);
+  }
+
+  /** Feeds the consumers of `node` from `value` instead. */
+  replaceNode(node: onnx.INodeProto, value: string): void {
+    Object.assign(node, { opType: 'Identity', input: [value], attribute: [] });
+  }
+
+  /** Returns the elements of the float Constant node that produces `value`. */
+  readFloats(value: string): Float32Array {
+    const bytes = this.getProducer(value).attribute?.[0]?.t?.rawData;
+    if (!bytes) throw new RangeError(`value must be the output of a Constant node, got ${value}`);
+    return new Float32Array(Uint8Array.from(bytes).buffer);
+  }
+
   addTensor(dataType: ElementType, data: ArrayBufferView, dims: readonly number[]): string {
     const name = this.createValueName();
     const rawData = new Uint8Array(data.buffer, data.byteOffset, data.byteLength);
