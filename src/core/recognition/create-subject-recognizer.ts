@@ -18,8 +18,8 @@ import type {
 
 type DetectorTable = Readonly<Record<DetectionRequest['subjectType'], SubjectDetector>>;
 
-/** Increase it when a change of a model or a detector makes cached detections stale. */
-const DETECTION_VERSION = 1;
+/** Increase one when a change of a model or a detector makes its cached detections stale. */
+const DETECTION_VERSIONS = { person: 1, pet: 2, text: 2 };
 
 function createDetectors(context: DetectorContext): DetectorTable {
   return {
@@ -34,7 +34,7 @@ function getCacheKey({ assetId, subjectType, subjectText, effort }: DetectionReq
   return {
     namespace: effort === 'screening' ? 'search' : 'detections',
     assetId,
-    variant: [subjectType, DETECTION_VERSION, effort, query ?? ''].join('-'),
+    variant: [subjectType, DETECTION_VERSIONS[subjectType], effort, query ?? ''].join('-'),
   };
 }
 

@@ -94,6 +94,23 @@ describe('the text detector', () => {
     expect(await detectText(photo, 'sale', 'thorough')).toHaveLength(2);
   });
 
+  it('reads a smaller line in full only when its draft resembles the word', async () => {
+    const photo = await drawPhoto(
+      [
+        { text: 'Hotel', fontSize: 18, center: [0.5, 0.85] },
+        { text: 'PARK', fontSize: 52, center: [0.5, 0.2] },
+        { text: 'Bus', fontSize: 32, center: [0.5, 0.55] },
+      ],
+      SQUARE_SIZE,
+    );
+    const runModel = jest.spyOn(context.modelRuntime, 'runModel');
+    await expectAligned(photo, 'hotel');
+    const inputHeights = runModel.mock.calls
+      .filter(([name]) => name === 'textRecognizer')
+      .map(([, { pixels }]) => pixels!.dims[1]);
+    expect(inputHeights).toEqual([48, 32, 32, 48]);
+  });
+
   it('finds a small, distant sign', async () => {
     const sign: Sign = { text: 'MUSEUM', fontSize: 13, center: [0.8, 0.4] };
     await expectAligned(await drawPhoto([sign], { width: 2000, height: 250 }), 'museum');

@@ -1,10 +1,11 @@
 import type { CropRegion } from '../crop';
-import { getLineSequences, isContinuation } from './line-sequences';
+import { isContinuation } from './line-sequences';
 import { isConfident, type Match, matchQuery } from './match-query';
 import type { PhotoReader } from './photo-reader';
-import { isNearMatch, rankMatches } from './rank-matches';
-import { findCertainLine, isClearLine, readRegion } from './read-region';
+import { isNearMatch, isPlausibleMatch, rankMatches } from './rank-matches';
+import { isClearLine } from './read-region';
 import { rereadMatch } from './reread-match';
+import { scanRegions } from './scan-regions';
 import { getStandardPasses, getThoroughPasses } from './search-passes';
 import type { Line, SearchPass } from './types';
 
@@ -45,17 +46,13 @@ export async function findMatches(
     spellings.flatMap((spelling) => matchQuery(lines, spelling));
 
   async function runPass(pass: SearchPass): Promise<Match[]> {
-    const lines: Line[] = [];
-    const matches: Match[] = [];
-    for (const region of selectRegions(await reader.detectRegions(pass), characterCount)) {
-      const line =
-        findCertainLine(earlierLines, region) ??
-        (await readRegion(reader, region, pass.area.angle !== 0));
-      matches.push(...getLineSequences(line, lines).flatMap(matchLines));
-      lines.push(line);
-      // The remaining lines are smaller, so they hold no match that is more prominent.
-      if (!isThorough && matches.some(isConfident)) break;
-    }
+    const regions = selectRegions(await reader.detectRegions(pass), characterCount);
+    const { lines, matches } = await scanRegions(reader, regions, {
+      earlierLines,
+      canBeUpsideDown: pass.area.angle !== 0,
+      isExhaustive: isThorough,
+      matchLines,
+    });
     earlierLines.push(...lines);
 
     if (isThorough && !matches.some(isConfident)) {
@@ -68,7 +65,7 @@ export async function findMatches(
 
     // A near match can be more prominent than a confident one, so it is always read again.
     const uncertainMatches = rankMatches(
-      matches.some(isConfident) ? matches.filter(isNearMatch) : matches,
+      matches.filter(matches.some(isConfident) ? isNearMatch : isPlausibleMatch),
     ).filter((match) => !isConfident(match) && match.lineCount === 1);
     for (const match of uncertainMatches.slice(0, MAX_REREAD_COUNT)) {
       matches.push(await rereadMatch(reader, match, characterCount, (line) => matchLines([line])));

@@ -38,7 +38,8 @@ export async function listWords(reader: PhotoReader): Promise<Word[]> {
   for (const pass of getStandardPasses(reader.imageSize)) {
     const regions = await reader.detectRegions(pass);
     for (const region of regions.slice(0, MAX_LINE_COUNT)) {
-      for (const word of splitWords(await readRegion(reader, region, true)).filter(isLegible)) {
+      const line = await readRegion(reader, region, { canBeUpsideDown: true });
+      for (const word of splitWords(line).filter(isLegible)) {
         if (!words.some((other) => areOverlapping(other.region, word.region))) words.push(word);
       }
     }

@@ -10,12 +10,13 @@ import { BLANK, type Line, type SearchPass, type Step } from './types';
 
 const DETECTOR_STRIDE = 32;
 const LINE_HEIGHT = 48;
+const DRAFT_HEIGHT = 32;
 const PIXELS_PER_STEP = 8;
 const MIN_STEP_COUNT = 5;
 const MAX_STEP_COUNT = 200;
 const MIN_CLASS_PROBABILITY = 0.001;
 /** Increase it when a change of a model or of `extractRegions` makes stored readings stale. */
-const READING_VERSION = 1;
+const READING_VERSION = 2;
 
 /** The model results of one photo, keyed by the crop that produced them. */
 interface Reading {
@@ -31,11 +32,13 @@ export interface PhotoReader extends Pick<Reading, 'photoSize' | 'imageSize'> {
   detectRegions(pass: SearchPass): Promise<readonly CropRegion[]>;
   /** `stretch` multiplies the width of the crop. */
   readLine(region: CropRegion, stretch?: number): Promise<Line>;
+  /** Costs less than half of `readLine`. */
+  readDraft(region: CropRegion): Promise<Line>;
   saveReading(): Promise<void>;
 }
 
 function getCropKey({ center, width, height, angle, slant = 0 }: CropRegion, size: Size): string {
-  return [...center, width, height, angle, slant, size.width].join();
+  return [...center, width, height, angle, slant, size.width, size.height].join();
 }
 
 function parseSteps(outputs: Record<string, Tensor>): Step[] {
@@ -96,6 +99,23 @@ export async function createPhotoReader(
     return extractRegions(mask, getCropMatrix(area, size));
   }
 
+  async function readSteps(
+    region: CropRegion,
+    height: number,
+    stretch: number,
+  ): Promise<readonly Step[]> {
+    const width = (stretch * height * region.width) / region.height;
+    const stepCount = clampNumber(
+      Math.round(width / PIXELS_PER_STEP),
+      MIN_STEP_COUNT,
+      MAX_STEP_COUNT,
+    );
+    const size = { width: stepCount * PIXELS_PER_STEP, height };
+    return (reading.steps[getCropKey(region, size)] ??= parseSteps(
+      await runModel('textRecognizer', region, size),
+    ));
+  }
+
   return {
     photoSize: reading.photoSize,
     imageSize: reading.imageSize,
@@ -110,17 +130,11 @@ export async function createPhotoReader(
     },
 
     async readLine(region, stretch = 1) {
-      const width = (stretch * LINE_HEIGHT * region.width) / region.height;
-      const stepCount = clampNumber(
-        Math.round(width / PIXELS_PER_STEP),
-        MIN_STEP_COUNT,
-        MAX_STEP_COUNT,
-      );
-      const size = { width: stepCount * PIXELS_PER_STEP, height: LINE_HEIGHT };
-      const steps = (reading.steps[getCropKey(region, size)] ??= parseSteps(
-        await runModel('textRecognizer', region, size),
-      ));
-      return { region, steps };
+      return { region, steps: await readSteps(region, LINE_HEIGHT, stretch) };
+    },
+
+    async readDraft(region) {
+      return { region, steps: await readSteps(region, DRAFT_HEIGHT, 1), isDraft: true };
     },
 
     async saveReading() {

@@ -19,6 +19,13 @@ export function isClearLine(line: Line): boolean {
   return getMeanProbability(getCharacterTokens(line)) > MIN_CLEAR_PROBABILITY;
 }
 
+function isCertainLine(line: Line): boolean {
+  return (
+    isClearLine(line) &&
+    getCharacterTokens(line).every(({ probability }) => probability > MIN_CERTAIN_PROBABILITY)
+  );
+}
+
 /**
  * Reads `region` in its most legible direction. The choice ignores the query, so that an upright
  * "6" or "ON" is never turned into "9" or "NO".
@@ -26,7 +33,7 @@ export function isClearLine(line: Line): boolean {
 export async function readRegion(
   reader: PhotoReader,
   region: CropRegion,
-  canBeUpsideDown = false,
+  { canBeUpsideDown, isDraft }: { canBeUpsideDown: boolean; isDraft?: boolean },
 ): Promise<Line> {
   const isSteep = Math.abs(Math.cos(region.angle)) < Math.cos(STEEP_ANGLE);
   const forward = Math.cos(region.angle) < 0 ? rotateRegion(region, 2) : region;
@@ -35,10 +42,12 @@ export async function readRegion(
   if (isSteep && region.width < 2.2 * region.height) {
     directions.unshift(rotateRegion(region, Math.sin(region.angle) > 0 ? -1 : 1));
   }
+  // A draft of upside-down text can be clear.
+  const isLegible = isDraft ? isCertainLine : isClearLine;
   const lines: Line[] = [];
   for (const direction of directions) {
-    const line = await reader.readLine(direction);
-    if (Math.cos(direction.angle) > Math.cos(STEEP_ANGLE) && isClearLine(line)) return line;
+    const line = await (isDraft ? reader.readDraft(direction) : reader.readLine(direction));
+    if (Math.cos(direction.angle) > Math.cos(STEEP_ANGLE) && isLegible(line)) return line;
     lines.push(line);
   }
   return lines.reduce((best, line) => (getEvidence(line) > getEvidence(best) ? line : best));
@@ -53,7 +62,6 @@ export function findCertainLine(lines: readonly Line[], region: CropRegion): Lin
       line.region.height < 1.5 * height &&
       line.region.width < width + height &&
       getRegionCorners(core).every((corner) => containsPoint(line.region, corner)) &&
-      isClearLine(line) &&
-      getCharacterTokens(line).every(({ probability }) => probability > MIN_CERTAIN_PROBABILITY),
+      isCertainLine(line),
   );
 }

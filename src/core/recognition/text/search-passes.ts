@@ -3,8 +3,8 @@ import { rotateRegion } from './region';
 import type { SearchPass } from './types';
 
 const COARSE_SIZE = 512;
-const FINE_SIZE = 1280;
 const MEDIUM_SIZE = 864;
+const FINE_SIZE = 1280;
 /** Joins letters that fill the photo or stand far apart. */
 const OVERVIEW_SIZE = 256;
 /** The detector misses different lines at each contrast, so the passes alternate. */
@@ -23,7 +23,11 @@ export function createPass({ width, height }: Size, longSide: number, contrast =
 }
 
 export function getStandardPasses(imageSize: Size): SearchPass[] {
-  return [createPass(imageSize, COARSE_SIZE), createPass(imageSize, FINE_SIZE, HIGH_CONTRAST)];
+  return [
+    createPass(imageSize, COARSE_SIZE),
+    createPass(imageSize, MEDIUM_SIZE),
+    createPass(imageSize, FINE_SIZE, HIGH_CONTRAST),
+  ];
 }
 
 /** Four overlapping tiles at full resolution need a third of the memory of one pass. */
@@ -41,12 +45,11 @@ function getTilePasses({ width, height }: Size): SearchPass[] {
 }
 
 export function getThoroughPasses(imageSize: Size): SearchPass[] {
-  const mediumPass = createPass(imageSize, MEDIUM_SIZE);
+  const mediumPass = createPass(imageSize, MEDIUM_SIZE, HIGH_CONTRAST);
   return [
     ...getStandardPasses(imageSize),
     createPass(imageSize, OVERVIEW_SIZE, HIGH_CONTRAST),
-    mediumPass,
-    { ...mediumPass, area: rotateRegion(mediumPass.area, 1), contrast: HIGH_CONTRAST },
+    { ...mediumPass, area: rotateRegion(mediumPass.area, 1) },
     ...getTilePasses(imageSize),
   ];
 }

@@ -12,6 +12,8 @@ export type Step = Readonly<Record<string, number>>;
 export interface Line {
   readonly region: CropRegion;
   readonly steps: readonly Step[];
+  /** A draft has a low resolution. It shows what the line resembles, but gives no result. */
+  readonly isDraft?: boolean;
 }
 
 /** A character and the inclusive range of steps that emit it. */

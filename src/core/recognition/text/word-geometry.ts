@@ -6,6 +6,8 @@ import { type Line, SEPARATOR, type Token } from './types';
 
 /** The margin of a detected region around its letters, as a share of its height. */
 export const LINE_MARGIN = 0.15;
+/** From the top of a detected region, as a share of its height. The detector marks lines low. */
+const LETTER_CENTER = 0.475;
 /** Position of a character's centre inside the step that emits it. */
 const STEP_CENTER_OFFSET = 0.4;
 /** Distance from the nominal edge of an outer character to the edge of the word, in pitches. */
@@ -92,7 +94,7 @@ export function locateTokens(
   const right = width - getInset(last, line.steps.length - getCenterStep(last), next);
   return {
     region: {
-      center: getRegionPoint(line.region, [(left + right) / 2 / width, 0.5]),
+      center: getRegionPoint(line.region, [(left + right) / 2 / width, LETTER_CENTER]),
       width: Math.max(stepWidth, right - left),
       height: height - 2 * margin,
       angle,
