@@ -6,9 +6,11 @@ import { hasReliableEyes } from './pet-candidate';
 import type { PetHead } from './pet-model';
 import { proposeHeads, type Search } from './propose-heads';
 import { type RefinedHead, refineEyes, refineHead } from './refine-head';
-import { measureContextScore } from './verify-head';
+import { isUnambiguousPet, measureContextScore } from './verify-head';
 
 const MIN_HEAD_SCORE = 0.48;
+/** A head in profile scores low in its context crop. */
+const MIN_PROFILE_SCORE = 0.38;
 /** A weaker head is nearly always false when it is small, or beside a better head or a person. */
 const MIN_STRONG_HEAD_SCORE = 0.64;
 const MIN_WEAK_HEAD_SIZE_RATIO = 0.12;
@@ -25,16 +27,26 @@ function isSameHead(first: FaceBox, second: FaceBox): boolean {
   return distance < DUPLICATE_DISTANCE_IN_HEAD_SIZES * Math.max(first.size, second.size);
 }
 
+function isLargeHead({ size }: PetHead, { width, height }: RasterImage): boolean {
+  return size >= MIN_WEAK_HEAD_SIZE_RATIO * Math.max(width, height);
+}
+
 /** Returns the refined head, scored in both its own crop and its context, or null if it is weak. */
 async function examineProposal(
   context: ModelContext,
   image: RasterImage,
   proposal: PetHead,
-): Promise<RefinedHead | null> {
+): Promise<(RefinedHead & { isUnambiguous: boolean }) | null> {
   const head = await refineHead(context, image, proposal);
-  if (head.score < MIN_HEAD_SCORE) return null;
-  const score = Math.sqrt(head.score * (await measureContextScore(context, image, head)));
-  return score < MIN_HEAD_SCORE ? null : { ...head, score };
+  if (!head || head.score < MIN_HEAD_SCORE) return null;
+  const isUnambiguous = await isUnambiguousPet(context, image, proposal, head);
+  const contextScore = isUnambiguous
+    ? proposal.score
+    : await measureContextScore(context, image, head);
+  const score = Math.sqrt(head.score * contextScore);
+  const isProfile =
+    score >= MIN_PROFILE_SCORE && proposal.score >= MIN_HEAD_SCORE && isLargeHead(head, image);
+  return score >= MIN_HEAD_SCORE || isProfile ? { ...head, score, isUnambiguous } : null;
 }
 
 /** Returns the distinct pet heads in `image`, best first. */
@@ -56,18 +68,14 @@ export async function findHeads(
       if (duplicates.some(({ score }) => score >= head.score)) continue;
 
       heads = heads.filter((other) => !duplicates.includes(other));
-      const humanFace = await findHumanFace(context, image, head);
+      const humanFace = head.isUnambiguous ? null : await findHumanFace(context, image, head);
       if (humanFace) humanFaces.push(humanFace);
       else heads.push(await refineEyes(context, image, head));
     }
     if (!isExhaustive && heads.some(hasReliableEyes)) break;
   }
-  const minWeakHeadSize = MIN_WEAK_HEAD_SIZE_RATIO * Math.max(image.width, image.height);
-  return heads
-    .sort((first, second) => second.score - first.score)
-    .filter(
-      ({ score, size }, index) =>
-        score >= MIN_STRONG_HEAD_SCORE ||
-        (index === 0 && humanFaces.length === 0 && size >= minWeakHeadSize),
-    );
+  heads.sort((first, second) => second.score - first.score);
+  const strongHeads = heads.filter(({ score }) => score >= MIN_STRONG_HEAD_SCORE);
+  if (strongHeads.length > 0 || humanFaces.length > 0) return strongHeads;
+  return heads.filter((head) => isLargeHead(head, image)).slice(0, 1);
 }

@@ -12,11 +12,15 @@ const PET_SCORE_MARGIN = 0.12;
 const MIN_WHOLE_HEAD_SCORE = 0.78;
 const MAX_OFFSET_IN_FACE_SIZES = 0.7;
 
-/** Returns the human face that the pet model took for `head`, or null when `head` is no person. */
+/**
+ * Returns the human face that the pet model took for `head`, or null when `head` is no person.
+ * A `petScore` of 0 accepts every face that the detector reports.
+ */
 export async function findHumanFace(
   context: ModelContext,
   image: RasterImage,
   head: PetHead,
+  petScore = head.score,
 ): Promise<FaceBox | null> {
   const headRegion = getHeadRegion(head, CROP_MARGIN);
   const side = Math.max(image.width, image.height);
@@ -26,7 +30,7 @@ export async function findHumanFace(
     height: side,
     angle: 0,
   };
-  const minScore = Math.max(MIN_FACE_SCORE, head.score - PET_SCORE_MARGIN);
+  const minScore = Math.max(MIN_FACE_SCORE, petScore - PET_SCORE_MARGIN);
   const regions = head.score < MIN_WHOLE_HEAD_SCORE ? [headRegion, photoRegion] : [headRegion];
   for (const region of regions) {
     const face = (await detectFaceBoxes(context, image, region, minScore)).find(

@@ -5,6 +5,7 @@ import type { RasterImage } from '../../scene/rasterizer';
 import { type CropRegion, getCropMatrix, renderCrop } from '../crop';
 import { getOutput } from '../model-output';
 import type { FaceBox, ModelContext } from '../person/detect-face-boxes';
+import type { Tensor } from '../types';
 
 export interface PetHead extends FaceBox {
   readonly dogProbability: number;
@@ -16,8 +17,11 @@ export interface ModelPass {
   readonly region: CropRegion;
   /** Multiples of `INPUT_ALIGNMENT`, with the aspect ratio of `region`. */
   readonly inputSize: Size;
-  /** Adds a second view, the mirror image. */
-  readonly includesMirror?: boolean;
+}
+
+/** Mirroring happens in the graph, so both views share the pixels. */
+export interface RenderedPass extends ModelPass {
+  readonly pixels: Tensor;
 }
 
 export interface ViewResult {
@@ -35,21 +39,26 @@ export function getHeadRegion({ eyes, size }: PetHead, margin: number): CropRegi
   return { center: getMidpoint(...eyes), width: side, height: side, angle: getAngle(...eyes) };
 }
 
-/** Returns one result for each view. training/pet_training/graph.py defines the tensors. */
-export async function runPetModel(
-  { rasterizer, modelRuntime }: ModelContext,
+export async function renderPass(
+  { rasterizer }: ModelContext,
   image: RasterImage,
-  { region, inputSize, includesMirror }: ModelPass,
-): Promise<ViewResult[]> {
-  const mirrorFlags = includesMirror ? [0, 1] : [0];
+  pass: ModelPass,
+): Promise<RenderedPass> {
+  return { ...pass, pixels: await renderCrop(rasterizer, image, pass.region, pass.inputSize) };
+}
+
+/** Results are never mirrored. training/pet_training/graph.py defines the tensors. */
+export async function runPetModel(
+  { modelRuntime }: ModelContext,
+  { region, inputSize, pixels }: RenderedPass,
+  isMirrored = false,
+): Promise<ViewResult> {
   const outputs = await modelRuntime.runModel('pet', {
-    pixels: await renderCrop(rasterizer, image, region, inputSize),
-    mirrorFlags: { data: Uint8Array.from(mirrorFlags), dims: [mirrorFlags.length] },
+    pixels,
+    mirrorFlags: { data: Uint8Array.of(Number(isMirrored)), dims: [1] },
   });
   const heads = getOutput(outputs, 'heads');
-  const embeddings = getOutput(outputs, 'embeddings');
   const [, headCount = 0, rowLength = 0] = heads.dims;
-  const [, embeddingSize = 0] = embeddings.dims;
   const matrix = getCropMatrix(region, inputSize);
 
   function readHead(rowIndex: number): PetHead {
@@ -66,10 +75,8 @@ export async function runPetModel(
     };
   }
 
-  return mirrorFlags.map((_, viewIndex) => ({
-    heads: Array.from({ length: headCount }, (_, index) => readHead(viewIndex * headCount + index)),
-    embedding: Float32Array.from(
-      embeddings.data.subarray(viewIndex * embeddingSize, (viewIndex + 1) * embeddingSize),
-    ),
-  }));
+  return {
+    heads: Array.from({ length: headCount }, (_, index) => readHead(index)),
+    embedding: Float32Array.from(getOutput(outputs, 'embeddings').data),
+  };
 }

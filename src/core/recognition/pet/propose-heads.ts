@@ -1,7 +1,13 @@
 import type { Size } from '../../geometry/types';
 import type { RasterImage } from '../../scene/rasterizer';
 import type { ModelContext } from '../person/detect-face-boxes';
-import { INPUT_ALIGNMENT, type ModelPass, type PetHead, runPetModel } from './pet-model';
+import {
+  INPUT_ALIGNMENT,
+  type ModelPass,
+  type PetHead,
+  renderPass,
+  runPetModel,
+} from './pet-model';
 
 /** One run on the whole photo. The model finds heads of about 20 to 180 input pixels. */
 export interface Search {
@@ -12,7 +18,7 @@ export interface Search {
 }
 
 export const SCREENING_SEARCH: Search = { meanSide: 166, quarterTurnCount: 0, minScore: 0.2 };
-export const PRIMARY_SEARCH: Search = { meanSide: 249, quarterTurnCount: 0, minScore: 0.2 };
+export const PRIMARY_SEARCH: Search = { meanSide: 221, quarterTurnCount: 0, minScore: 0.2 };
 
 /** For a close-up, a distant pet, and a sideways or upside-down one. */
 export const FALLBACK_SEARCHES: readonly Search[] = [
@@ -54,6 +60,7 @@ export async function proposeHeads(
   image: RasterImage,
   search: Search,
 ): Promise<PetHead[]> {
-  const views = await runPetModel(context, image, createPass(image, search));
-  return views.flatMap(({ heads }) => heads).filter(({ score }) => score >= search.minScore);
+  const pass = await renderPass(context, image, createPass(image, search));
+  const { heads } = await runPetModel(context, pass);
+  return heads.filter(({ score }) => score >= search.minScore);
 }

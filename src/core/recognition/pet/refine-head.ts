@@ -2,12 +2,23 @@ import { getDistance, getMidpoint } from '../../geometry/point';
 import type { RasterImage } from '../../scene/rasterizer';
 import type { CropRegion } from '../crop';
 import type { ModelContext } from '../person/detect-face-boxes';
-import { getHeadRegion, type PetHead, runPetModel } from './pet-model';
+import {
+  getHeadRegion,
+  type PetHead,
+  type RenderedPass,
+  renderPass,
+  runPetModel,
+} from './pet-model';
 
 export interface RefinedHead extends PetHead {
   /** Distance between the eyes found in two views, such as a crop and its mirror image. */
   readonly eyeDisagreement: number;
   /** Of unit length. */
+  readonly embedding: Float32Array;
+}
+
+interface HeadView extends PetHead {
+  readonly pass: RenderedPass;
   readonly embedding: Float32Array;
 }
 
@@ -44,21 +55,29 @@ function getEyeDisagreement({ eyes: first }: PetHead, { eyes: second }: PetHead)
   return distanceSum / Math.max(1, getDistance(...first) + getDistance(...second));
 }
 
-/** Averages the results for `region` and for its mirror image. */
-async function measureHead(
+function renderHead(
   context: ModelContext,
   image: RasterImage,
-  region: CropRegion,
-): Promise<RefinedHead> {
-  const [directView, mirroredView] = await runPetModel(context, image, {
-    region,
-    inputSize: INPUT_SIZE,
-    includesMirror: true,
-  });
-  const direct = selectCentralHead(directView!.heads, region);
-  const mirrored = selectCentralHead(mirroredView!.heads, region);
+  head: PetHead,
+  margin: number,
+): Promise<RenderedPass> {
+  return renderPass(context, image, { region: getHeadRegion(head, margin), inputSize: INPUT_SIZE });
+}
+
+async function measureView(
+  context: ModelContext,
+  pass: RenderedPass,
+  isMirrored = false,
+): Promise<HeadView> {
+  const { heads, embedding } = await runPetModel(context, pass, isMirrored);
+  return { ...selectCentralHead(heads, pass.region), embedding, pass };
+}
+
+/** Averages `direct` and the result for the mirror image of its region. */
+async function addMirroredView(context: ModelContext, direct: HeadView): Promise<RefinedHead> {
+  const mirrored = await measureView(context, direct.pass, true);
   const getEye = (index: 0 | 1) => getMidpoint(direct.eyes[index], mirrored.eyes[index]);
-  const sum = directView!.embedding.map((value, index) => value + mirroredView!.embedding[index]!);
+  const sum = direct.embedding.map((value, index) => value + mirrored.embedding[index]!);
   const norm = Math.hypot(...sum);
   return {
     score: (direct.score + mirrored.score) / 2,
@@ -72,20 +91,22 @@ async function measureHead(
   };
 }
 
-/** Repeats the measurement on a levelled crop of the previous result until the crop is stable. */
+/**
+ * Repeats the measurement on a levelled crop of the previous result until the crop is stable.
+ * Returns null when a crop shows no head.
+ */
 export async function refineHead(
   context: ModelContext,
   image: RasterImage,
   estimate: PetHead,
   remainingPassCount = MAX_PASS_COUNT,
-): Promise<RefinedHead> {
-  const region = getHeadRegion(estimate, CROP_MARGIN);
-  const head = await measureHead(context, image, region);
-  const isFinal =
-    remainingPassCount === 1 ||
-    head.score < MIN_SCORE_TO_CONTINUE ||
-    isSameRegion(region, getHeadRegion(head, CROP_MARGIN));
-  return isFinal ? head : refineHead(context, image, head, remainingPassCount - 1);
+): Promise<RefinedHead | null> {
+  const view = await measureView(context, await renderHead(context, image, estimate, CROP_MARGIN));
+  if (view.score < MIN_SCORE_TO_CONTINUE) return null;
+  return remainingPassCount === 1 ||
+    isSameRegion(view.pass.region, getHeadRegion(view, CROP_MARGIN))
+    ? addMirroredView(context, view)
+    : refineHead(context, image, view, remainingPassCount - 1);
 }
 
 /** Locates the eyes again in a tight crop, which is more precise but less robust. */
@@ -94,7 +115,8 @@ export async function refineEyes(
   image: RasterImage,
   head: RefinedHead,
 ): Promise<RefinedHead> {
-  const closeUp = await measureHead(context, image, getHeadRegion(head, EYE_CROP_MARGIN));
+  const pass = await renderHead(context, image, head, EYE_CROP_MARGIN);
+  const closeUp = await addMirroredView(context, await measureView(context, pass));
   const correction = getEyeDisagreement(head, closeUp);
   return correction <= MAX_EYE_CORRECTION
     ? { ...head, eyes: closeUp.eyes }
