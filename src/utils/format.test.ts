@@ -8,7 +8,9 @@ import {
 test.each([
   [0, '0:00', '0:00.0'],
   [250, '0:01', '0:00.3'],
-  [59_960, '1:00', '1:00.0'],
+  [9999.9999, '0:10', '0:10.0'],
+  [10_500, '0:10', '0:10.5'],
+  [59_960, '0:59', '1:00.0'],
   [600_000, '10:00', '10:00.0'],
 ])('%d ms reads %s and %s', (durationMs, expected, expectedPrecise) => {
   expect(formatDuration(durationMs)).toBe(expected);

@@ -9,9 +9,9 @@ function formatClock(totalSeconds: number): string {
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
 
-/** `0:08`. A duration above zero never reads `0:00`. */
+/** `0:08`. Rounds down as video players do, but a duration above zero never reads `0:00`. */
 export function formatDuration(durationMs: number): string {
-  return formatClock(durationMs > 0 ? Math.max(1, Math.round(durationMs / 1000)) : 0);
+  return formatClock(durationMs > 0 ? Math.max(1, Math.floor(Math.round(durationMs) / 1000)) : 0);
 }
 
 /** `0:02.8` */
