@@ -3,6 +3,7 @@ import {
   dragOnPreview,
   getButton,
   getFilmstripItem,
+  getMenuItem,
   getPreview,
   getRadio,
   openEditor,
@@ -88,7 +89,7 @@ test('the filmstrip reorders by touch, mouse and menu, scrolls at its edge, rota
   await getFilmstripItem(page, 9).click();
   await getButton(page, 'Rotate').click();
   await getButton(page, 'Move').click();
-  await page.getByRole('menuitem', { name: 'Move to start' }).click();
+  await getMenuItem(page, 'Move to start').click();
   await getButton(page, 'Remove').click();
   await expect(page.getByText('9 photos', { exact: true })).toBeVisible();
   await getButton(page, 'Undo').last().click();
@@ -144,11 +145,27 @@ test('a drawn path, a drag and a pinch on the preview are one undo step each', a
   await getRadio(page, 'Colour').click();
   await getButton(page, 'Custom colour').click();
   await page.getByRole('textbox', { name: 'Hex code' }).fill(' 1a9 ');
-  await getButton(page, 'Use colour').click();
+  await getButton(page, 'Apply').click();
   await page.getByRole('switch', { name: 'Show covered areas' }).click();
   await expect(page.getByTestId('covered-area')).toHaveCount(3);
   await expectAccessible(page);
   expect((await readOpenProject(page)).background).toEqual({ type: 'color', color: '#11AA99' });
+
+  await test.step('at 320 points the title is whole, and Redo is in More', async () => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await expect(getButton(page, 'Redo')).toBeHidden();
+    const overflow = await page
+      .getByRole('heading', { name: /^Sample/ })
+      .evaluate((title) => [
+        title.scrollWidth - title.clientWidth,
+        title.scrollHeight - title.clientHeight,
+      ]);
+    expect(overflow).toEqual([0, 0]);
+    await getButton(page, 'Undo').click();
+    await getButton(page, 'More').click();
+    await getMenuItem(page, 'Redo').click();
+    expect((await readOpenProject(page)).background.color).toBe('#11AA99');
+  });
 });
 
 test('an over-enlarged photo is skipped in one tap, and a deleted one is flagged and excluded', async ({

@@ -1,3 +1,4 @@
+import { getButton, getMenuItem } from './support/editor';
 import { expectAccessible } from './support/expect-accessible';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/open-app';
@@ -7,7 +8,6 @@ test('Find more adds aligned matches up to the free limit, with retry, pause, ca
   page,
   context,
 }) => {
-  const getButton = (name) => page.getByRole('button', { name, exact: true });
   const loadedModels = new Set();
   let areModelsAvailable = false;
   await context.route('**/*.onnx', (route) => {
@@ -27,20 +27,20 @@ test('Find more adds aligned matches up to the free limit, with retry, pause, ca
   const [firstDay, lastDay] = [8, 11].map((index) =>
     getSamplePhotos('person')[index].takenAt.slice(0, 10),
   );
-  await getButton('Look in, All photos').click();
-  await page.getByRole('menuitem', { name: 'Sample person' }).click();
+  await getButton(page, 'Look in, All photos').click();
+  await getMenuItem(page, 'Sample person').click();
   await page.getByRole('switch', { name: 'Only between two dates' }).click();
   await page.getByLabel('From', { exact: true }).fill(firstDay);
   await page.getByLabel('To', { exact: true }).fill(lastDay);
   await expectAccessible(page);
-  await getButton('Search').click();
+  await getButton(page, 'Search').click();
 
   await expect(page.getByText('The search couldn’t start.')).toBeVisible();
   areModelsAvailable = true;
-  await getButton('Retry').click();
-  await getButton('Pause').click();
+  await getButton(page, 'Retry').click();
+  await getButton(page, 'Pause').click();
   await expect(page.getByText(/^Paused at \d of 4 photos$/)).toBeVisible();
-  await getButton('Resume').click();
+  await getButton(page, 'Resume').click();
   await page.getByText('Searched 4 photos').waitFor({ timeout: 120_000 });
   await expect(page.getByRole('checkbox', { name: /^Matches/ })).toHaveCount(3);
   await expect(page.getByRole('checkbox', { name: /^Not sure/ })).toHaveCount(1);
@@ -50,10 +50,10 @@ test('Find more adds aligned matches up to the free limit, with retry, pause, ca
   ).toBeGreaterThan(0);
   await expectAccessible(page);
 
-  await getButton('Select all, Matches').click();
+  await getButton(page, 'Select all, Matches').click();
   await expect(page.getByText('Free projects hold 10 photos')).toBeVisible();
-  await getButton('Not now').click();
-  await getButton('Add 2 photos').dblclick();
+  await getButton(page, 'Not now').click();
+  await getButton(page, 'Add 2 photos').dblclick();
   await expect(page).toHaveURL(`/project/${projectId}`);
   const getAddedPhotos = () =>
     page.evaluate(
@@ -69,6 +69,6 @@ test('Find more adds aligned matches up to the free limit, with retry, pause, ca
         anchors: anchors.map((point) => point.map((value) => expect.closeTo(value, 2))),
       })),
   );
-  await getButton('Undo').last().click();
+  await getButton(page, 'Undo').last().click();
   expect(await getAddedPhotos()).toEqual([]);
 });

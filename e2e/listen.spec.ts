@@ -3,13 +3,11 @@ import { rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import type { Page } from '@playwright/test';
-
 import { synthesizeSignal } from '../dev/audio/synthesize-signal';
 import { CHROMIUM_LAUNCH_OPTIONS } from '../dev/harness/environment';
+import { getButton, openSampleEditor, readOpenProject } from './support/editor';
 import { expectAccessible } from './support/expect-accessible';
 import { expect, test } from './support/fixtures';
-import { openApp } from './support/open-app';
 
 const BPM = 104;
 const INITIAL_TIMING = { timingMode: 'ms', msPerPhoto: 300, bpm: 120 } as const;
@@ -38,33 +36,22 @@ test.beforeAll(() => {
 
 test.afterAll(() => rmSync(AUDIO_PATH));
 
-/** Opens the editor of a new project. Returns a function that reads the project. */
-async function openEditor(page: Page) {
-  await openApp(page);
-  const projectId = await page.evaluate(async (timing) => {
-    const project = await harness.stores.projects.getState().createProject(timing, []);
-    return project === 'photoLimit' ? '' : project.id;
-  }, INITIAL_TIMING);
-  await page.goto(`/project/${projectId}`);
-  return () => page.evaluate((id) => harness.stores.projects.getState().projects[id], projectId);
-}
-
 test('acceptance 6: a denied microphone shows a message and Settings, and keeps the timing', async ({
   page,
   context,
 }) => {
   // An empty list denies every permission.
   await context.grantPermissions([]);
-  const readProject = await openEditor(page);
-  await page.getByRole('button', { name: 'Listen' }).click();
+  await openSampleEditor(page, { photoCount: 1, settings: INITIAL_TIMING });
+  await getButton(page, 'Listen').click();
 
   await expect(page.getByText('Microphone access is off')).toBeVisible();
-  await page.getByRole('button', { name: 'Open Settings' }).click();
+  await getButton(page, 'Open Settings').click();
   await expect(page.getByText('Find Microphone and choose Allow')).toBeVisible();
-  expect(await readProject()).toMatchObject(INITIAL_TIMING);
+  expect(await readOpenProject(page)).toMatchObject(INITIAL_TIMING);
 
   await context.grantPermissions(['microphone']);
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await getButton(page, 'Try again').click();
   await expect(page.getByText('Listening…')).toBeVisible();
 });
 
@@ -73,7 +60,7 @@ test('applies the tempo of a beat at the microphone, and releases the device', a
   context,
 }) => {
   await context.grantPermissions(['microphone']);
-  const readProject = await openEditor(page);
+  await openSampleEditor(page, { photoCount: 1, settings: INITIAL_TIMING });
   const tracks = await page.evaluateHandle(() => {
     const openedTracks: MediaStreamTrack[] = [];
     const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
@@ -86,19 +73,19 @@ test('applies the tempo of a beat at the microphone, and releases the device', a
   });
   const getTrackStates = () => tracks.evaluate((list) => list.map((track) => track.readyState));
 
-  await page.getByRole('button', { name: 'Listen' }).click();
+  await getButton(page, 'Listen').click();
   await expect(page.getByText('Listening…')).toBeVisible();
   await page.goBack();
   await expect.poll(getTrackStates).toEqual(['ended']);
 
-  await page.getByRole('button', { name: 'Listen' }).click();
+  await getButton(page, 'Listen').click();
   await expect(page.getByText(/\d+% confidence/)).toBeVisible();
   expect(await getTrackStates()).toEqual(['ended', 'ended']);
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Apply' }).click();
+  await getButton(page, 'Apply').click();
 
   await expect(page).toHaveURL(/\/project\/[^/]+$/);
-  const project = await readProject();
+  const project = await readOpenProject(page);
   expect(project?.timingMode).toBe('bpm');
   // Chromium's fake device runs in real time and drops samples on a busy machine.
   expect(Math.abs((project?.bpm ?? 0) / BPM - 1)).toBeLessThan(0.02);

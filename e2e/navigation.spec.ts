@@ -1,6 +1,7 @@
 import { getButton, getFilmstripItem, getRadio } from './support/editor';
 import { listVideoFiles } from './support/export';
 import { expect, test } from './support/fixtures';
+import { pressBrowserBack } from './support/press-browser-back';
 import { getPhotoCell, openAlbum } from './support/samples';
 
 test('every link between the screens leads there and back, and a double tap acts once', async ({
@@ -25,8 +26,19 @@ test('every link between the screens leads there and back, and a double tap acts
   await followLink('Start', '/');
   await expect(page.getByText('No projects yet')).toBeVisible();
   await visitAndReturn('Pro', '/paywall');
-  await visitAndReturn('Chats', '/chats');
-  await visitAndReturn('Settings', '/settings');
+  await followLink('Chats', '/chats');
+  await visitAndReturn('Sign in or sign up', '/account?intent=signIn');
+  await followLink('Sign in or sign up', '/account?intent=signIn');
+  await page.getByLabel('Email', { exact: true }).fill('maya@');
+  await pressBrowserBack(page);
+  await followLink('Discard', '/chats');
+  await followLink('Back', '/');
+  await followLink('Settings', '/settings');
+  await visitAndReturn(/^Plan/, '/paywall');
+  await visitAndReturn('Chat account', '/account');
+  await visitAndReturn(/^Added photos/, '/settings/photos');
+  await visitAndReturn('Licences and credits', '/settings/licenses');
+  await followLink('Back', '/');
   await followLink('New project', '/picker');
   await openAlbum(page, 'Sample person');
   for (const position of [1, 2]) await getPhotoCell(page, position).click();
@@ -37,14 +49,21 @@ test('every link between the screens leads there and back, and a double tap acts
 
   await getFilmstripItem(page, 1).click();
   await visitAndReturn('Adjust', /\/review\?photoId=/);
+  const editorUrl = page.url();
+  for (const name of ['Skip', 'Save']) {
+    await followLink('Adjust', /\/review/);
+    await followLink(name, editorUrl);
+  }
   await getButton(page, 'Done').click();
+  await visitAndReturn('Add photos', /\/picker\?projectId=/);
   await visitAndReturn('Listen', /\/listen$/);
   await visitAndReturn('Find more', /\/find$/);
-  const editorUrl = page.url();
   await followLink('Export', /\/export$/);
+  await visitAndReturn(/^Frame rate/, '/paywall?reason=frameRate');
   await getRadio(page, '720p').click();
   await followLink('Export video', /\/export/);
   await getButton(page, 'Download').waitFor();
+  await visitAndReturn('Videos', /\/videos$/);
   await visitAndReturn('Send to chat', /\/chats\?sendExportId=/);
   await followLink('Close', editorUrl);
   await followLink('Share', /\/export/);

@@ -1,12 +1,12 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 
+import { getButton, getMenuItem } from './support/editor';
 import { expectAccessible } from './support/expect-accessible';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/open-app';
 import { createDatedJpeg, createOversizedPng } from './support/photo-files';
 import { getPhotoCell, openAlbum } from './support/samples';
 
-const getButton = (page, name: string) => page.getByRole('button', { name, exact: true });
 const expectNumber = (page, position: number, number: number) =>
   expect(getPhotoCell(page, position)).toHaveAccessibleName(new RegExp(`number ${number}$`));
 
@@ -86,14 +86,15 @@ test('a dropped directory becomes an album in capture order, and each bad file i
 
   const chooser = page.waitForEvent('filechooser');
   await getButton(page, 'Add photos').click();
-  const buffer = await createDatedJpeg('chosen', '2025:01:01 12:00:00');
+  // This photo is older than the others, and is shown first all the same.
+  const buffer = await createDatedJpeg('chosen', '2001:01:01 12:00:00');
   await (await chooser).setFiles({ name: 'chosen.jpg', mimeType: 'image/jpeg', buffer });
   await expectNumber(page, 1, 4);
 
   await openAlbum(page, 'Holiday');
   await expect(page.getByRole('checkbox')).toHaveCount(3);
   await getButton(page, 'Options').click();
-  await page.getByRole('menuitem', { name: 'Remove selected' }).click();
+  await getMenuItem(page, 'Remove selected').click();
   await getButton(page, 'Remove').click();
   await expect(page.getByText('0/10')).toBeVisible();
   await expect(getButton(page, 'Album: Recents')).toBeVisible();

@@ -1,13 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { importFiles } from '../dev/harness/import-files';
+import { getButton, getMenuItem } from './support/editor';
 import { expectAccessible } from './support/expect-accessible';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/open-app';
 import { getSamplePath } from './support/samples';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 const getAvailability = (page: Page, assetIds: string[]) =>
   page.evaluate((ids) => harness.services.photoLibrary.getAvailability(ids), assetIds);
@@ -53,7 +51,7 @@ test('acceptance 12: a project is deleted after confirmation and its photos stay
   await createProjects(page, ['Puppy year', 'Park days'], assetIds);
 
   await getButton(page, 'Options for Puppy year').press('Enter');
-  await page.getByRole('menuitem', { name: 'Delete' }).press('Enter');
+  await getMenuItem(page, 'Delete').press('Enter');
   await expect(page.getByRole('dialog', { name: 'Delete “Puppy year”?' })).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -90,7 +88,7 @@ test('a list of 200 projects mounts only the rows near the viewport', async ({ p
   await getButton(page, /^Options for/)
     .nth(7)
     .click();
-  await expect(page.getByRole('menuitem', { name: 'Delete' })).toBeInViewport({ ratio: 0.9 });
+  await expect(getMenuItem(page, 'Delete')).toBeInViewport({ ratio: 0.9 });
 });
 
 test('removing an added photo names the projects that use it', async ({ page }) => {

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import { importFiles } from '../dev/harness/import-files';
+import { getButton } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/open-app';
 import { getSamplePath, getSamplePhotos } from './support/samples';
@@ -58,7 +59,7 @@ test('recognition survives two reloads and a failed download, and finds the eyes
 
   await expect(page.getByText('Automatic alignment couldn’t start')).toBeVisible();
   handleRuntimeRequest = (route) => route.continue();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await getButton(page, 'Retry').click();
 
   const { photos } = await page.evaluate((id) => harness.waitForRecognition(id), projectId);
   expect(photos).toMatchObject(

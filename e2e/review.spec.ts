@@ -3,9 +3,11 @@ import type { Page } from '@playwright/test';
 import { exportProject } from '../dev/harness/export-project';
 import { importFiles } from '../dev/harness/import-files';
 import { drawSigns, measureAnchorError, type Sign } from '../dev/testing/draw-signs';
+import { getButton, getFilmstripItem, getMenuItem, getRadio, openTab } from './support/editor';
 import { expectAccessible } from './support/expect-accessible';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/open-app';
+import { pressBrowserBack } from './support/press-browser-back';
 import {
   expectMarkerAt,
   expectStatuses,
@@ -14,10 +16,6 @@ import {
   startMarkerDrag,
   waitForStage,
 } from './support/review';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Opens the editor of a new project with one photo for each list of signs. */
 async function openSignProject(page: Page, subjectText: string | null, signLists: Sign[][]) {
@@ -80,6 +78,7 @@ test('acceptance 5: CAFE aligns Cafe, and Review fixes the other photos by keybo
   await test.step('Accept all leaves an unticked photo in the queue', async () => {
     await getButton(page, 'Review 3').press('Enter');
     await expect(page.getByText('1 of 3', { exact: true })).toBeVisible();
+    await expect(page.getByText('Only part of “Cafeteria”')).toBeVisible();
     await getButton(page, 'Accept all').press('Enter');
     await page.getByRole('checkbox', { name: 'Photo 4' }).press('Space');
     await getButton(page, 'Accept 1 photo').press('Enter');
@@ -92,6 +91,25 @@ test('acceptance 5: CAFE aligns Cafe, and Review fixes the other photos by keybo
     await waitForStage(page);
     await getButton(page, 'Save').press('Enter');
     await expect(page.getByText('2 of 2', { exact: true })).toBeVisible();
+  });
+
+  await test.step('Escape, Back and a reload ask before they drop moved markers', async () => {
+    await waitForStage(page);
+    await expect(page.getByText('“CAFE” not found')).toBeVisible();
+    await page.keyboard.press('ArrowUp');
+    const center = await getMarkerCenter(page, 'Left');
+    for (const requestExit of [
+      () => page.keyboard.press('Escape', { delay: 150 }),
+      () => pressBrowserBack(page),
+    ]) {
+      await requestExit();
+      await getButton(page.getByRole('dialog', { name: 'Save these markers?' }), 'Cancel').click();
+    }
+    const unloadDialog = page.waitForEvent('dialog');
+    await page.evaluate(() => void setTimeout(() => location.reload()));
+    await (await unloadDialog).dismiss();
+    await expect(page).toHaveURL(/\/review$/);
+    await expectMarkerAt(page, 'Left', center);
   });
 
   await test.step('an undetected photo opens with default markers and is exported once saved', async () => {
@@ -158,7 +176,7 @@ test('acceptance 4: manual anchors survive a model failure, late results, edits 
   expect(anchors?.[0][0]).toBeCloseTo(300 / 390);
 
   await test.step('results that arrive during a drag overwrite nothing', async () => {
-    await getButton(page, /^Photo 4,/).click();
+    await getFilmstripItem(page, 4).click();
     await getButton(page, 'Adjust').click();
     await startMarkerDrag(page, 'Left', [60, 330]);
     const rightCenter = await getMarkerCenter(page, 'Right');
@@ -174,12 +192,12 @@ test('acceptance 4: manual anchors survive a model failure, late results, edits 
   });
 
   await test.step('a change of rotation, order, aspect and framing keeps the anchors', async () => {
-    await getButton(page, /^Photo 3,/).click();
+    await getFilmstripItem(page, 3).click();
     await getButton(page, 'Rotate').click();
     await getButton(page, 'Move').click();
-    await page.getByRole('menuitem', { name: 'Move to end' }).click();
-    await page.getByRole('tab', { name: 'Frame' }).click();
-    await page.getByRole('radio', { name: '1:1' }).click();
+    await getMenuItem(page, 'Move to end').click();
+    await openTab(page, 'Frame');
+    await getRadio(page, '1:1').click();
     await getButton(page, 'Fill the frame').click();
   });
 

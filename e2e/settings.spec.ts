@@ -1,34 +1,35 @@
+import { getButton, getRadio } from './support/editor';
 import { expectAccessible } from './support/expect-accessible';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/open-app';
 
 test('the theme, the dev panel and a purchase survive a reload', async ({ page }) => {
   await openApp(page);
-  await page.getByRole('button', { name: 'Settings' }).dblclick();
-  await page.getByRole('radio', { name: 'Light' }).press('ArrowRight');
-  await page.getByRole('button', { name: 'Dev panel' }).click();
-  await page.getByRole('radio', { name: 'JPY' }).click();
+  await getButton(page, 'Settings').dblclick();
+  await getRadio(page, 'Light').press('ArrowRight');
+  await getButton(page, 'Dev panel').click();
+  await getRadio(page, 'JPY').click();
   await page.getByRole('switch', { name: 'Eligible for a trial' }).press('Space');
   await page.keyboard.press('Escape');
 
-  await page.getByRole('button', { name: 'Plan, Free' }).click();
-  await expect(page.getByRole('radio', { name: /5,400 a year Save 43%/ })).toBeChecked();
+  await getButton(page, 'Plan, Free').click();
+  await expect(getRadio(page, /5,400 a year Save 43%/)).toBeChecked();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Subscribe' }).click();
-  await expect(page.getByRole('button', { name: 'Plan, Pro' })).toBeVisible();
+  await getButton(page, 'Subscribe').click();
+  await expect(getButton(page, 'Plan, Pro')).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(page.getByText('No projects yet')).toBeVisible();
 
   await page.goto('/settings/licenses');
-  await page.getByRole('button', { name: /^@babel\/runtime/ }).click();
+  await getButton(page, /^@babel\/runtime/).click();
   await expect(page.getByRole('dialog')).toContainText('Permission is hereby granted');
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).dblclick({ delay: 100 });
-  await expect(page.getByRole('button', { name: 'Plan, Pro' })).toBeVisible();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').dblclick({ delay: 100 });
+  await expect(getButton(page, 'Plan, Pro')).toBeVisible();
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(0, 0, 0)');
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Dev panel' }).click();
-  await expect(page.getByRole('radio', { name: 'JPY' })).toBeChecked();
+  await getButton(page, 'Dev panel').click();
+  await expect(getRadio(page, 'JPY')).toBeChecked();
 });
 
 test('an insecure origin is told to use localhost or HTTPS', async ({ page, baseURL }) => {

@@ -1,3 +1,4 @@
+import { getButton, getRadio } from './support/editor';
 import { expectAccessible } from './support/expect-accessible';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/open-app';
@@ -7,10 +8,10 @@ test('the face tapped on the first photo that has one becomes the subject of a n
   page,
 }) => {
   await openApp(page, '/');
-  await page.getByRole('button', { name: /^New/ }).first().click();
+  await getButton(page, /^New/).first().click();
   await openAlbum(page, 'Sample person');
   for (const position of [14, 11, 2]) await getPhotoCell(page, position).click();
-  await page.getByRole('button', { name: 'Next', exact: true }).click();
+  await getButton(page, 'Next').click();
 
   await expect(page.getByText('Tap the person to follow')).toBeVisible();
   await expect(page.getByText('Photo 2 of 3')).toBeVisible();
@@ -19,7 +20,7 @@ test('the face tapped on the first photo that has one becomes the subject of a n
   const [x, y] = getSamplePhotos('person')[10]!.anchors![0];
   await photo.click({ position: { x: x * width, y: y * height } });
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Continue' }).dblclick();
+  await getButton(page, 'Continue').dblclick();
 
   await page.waitForURL(/\/project\/[^/]+$/);
   const project = await page.evaluate(() =>
@@ -41,11 +42,11 @@ test('Anything opens Review, from which Back leads to the editor and then to Pro
   page,
 }) => {
   await openApp(page, '/');
-  await page.getByRole('button', { name: /^New/ }).first().click();
+  await getButton(page, /^New/).first().click();
   await getPhotoCell(page, 1).click();
-  await page.getByRole('button', { name: 'Next', exact: true }).click();
-  await page.getByRole('radio', { name: 'Anything' }).click();
-  await page.getByRole('button', { name: 'Place markers' }).click();
+  await getButton(page, 'Next').click();
+  await getRadio(page, 'Anything').click();
+  await getButton(page, 'Place markers').click();
   await expect(page).toHaveURL(/\/review\?photoId=/);
   await page.goBack();
   await expect(page).toHaveURL(/\/project\/[^/]+$/);

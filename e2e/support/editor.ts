@@ -1,13 +1,14 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { SampleProjectOptions } from '../../dev/harness/create-sample-project';
 import { openApp } from './open-app';
 import { createSampleProject } from './samples';
 
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-export const getRadio = (page: Page, name: string) =>
+export const getButton = (parent: Page | Locator, name: string | RegExp) =>
+  parent.getByRole('button', { name, exact: true });
+export const getRadio = (page: Page, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true });
+export const getMenuItem = (page: Page, name: string) => page.getByRole('menuitem', { name });
 export const getFilmstripItem = (page: Page, position: number) =>
   getButton(page, new RegExp(`^Photo ${position},`));
 export const getPreview = (page: Page) => page.getByRole('img', { name: 'Video preview' });

@@ -6,6 +6,7 @@ import { downloadVideo, exportProject } from '../../dev/harness/export-project';
 import { readFrameColors } from '../../dev/testing/video-file';
 import type { RequestedSettings } from '../../src/core/export/summary';
 import type { ProjectSettings } from '../../src/core/project/create-project';
+import { getButton } from './editor';
 
 // prettier-ignore
 export const PHOTO_COLORS = [[150, 40, 40], [40, 150, 40], [40, 40, 150], [150, 150, 40]];
@@ -65,8 +66,8 @@ export async function exportToFile(page: Page, projectId: string, settings?: Req
 
 /** Presses Export video and Download on an open Export screen, and returns the file's path. */
 export async function exportThroughScreen(page: Page) {
-  await page.getByRole('button', { name: 'Export video' }).click();
-  const downloadButton = page.getByRole('button', { name: 'Download' });
+  await getButton(page, 'Export video').click();
+  const downloadButton = getButton(page, 'Download');
   await downloadButton.waitFor({ timeout: 0 });
   const [download] = await Promise.all([page.waitForEvent('download'), downloadButton.click()]);
   const videoPath = test.info().outputPath(download.suggestedFilename());

@@ -2,6 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Point } from '@/core/geometry/types';
 
+import { getButton } from './editor';
+
 export function readPhotos(page: Page, projectId: string) {
   return page.evaluate(async (id) => {
     const project = await harness.stores.projects.getState().loadProject(id);
@@ -16,7 +18,7 @@ export async function expectStatuses(page: Page, projectId: string, expected: st
 }
 
 export async function getMarkerCenter(page: Page, name: string): Promise<Point> {
-  const box = await page.getByRole('button', { name: `${name} marker` }).boundingBox();
+  const box = await getButton(page, `${name} marker`).boundingBox();
   if (!box) throw new Error(`marker ${name} is not visible`);
   return [box.x + box.width / 2, box.y + box.height / 2];
 }

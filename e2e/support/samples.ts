@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { SampleProjectOptions } from '../../dev/harness/create-sample-project';
 import { ROOT_DIRECTORY } from '../../dev/harness/environment';
 import { SAMPLE_ALBUM_TITLES, type SampleAlbumId } from '../../dev/samples/sample-manifest';
+import { getButton, getMenuItem, getRadio } from './editor';
 
 export { getSamplePhotos } from '../../dev/samples/sample-manifest';
 
@@ -21,9 +22,9 @@ export function getPhotoCell(page: Page, position: number) {
 }
 
 export async function openAlbum(page: Page, title: string) {
-  await page.getByRole('button', { name: /^Album:/ }).click();
-  await page.getByRole('menuitem', { name: title }).click();
-  await expect(page.getByRole('button', { name: `Album: ${title}` })).toBeVisible();
+  await getButton(page, /^Album:/).click();
+  await getMenuItem(page, title).click();
+  await expect(getButton(page, `Album: ${title}`)).toBeVisible();
 }
 
 /** Goes from an open Photo Picker through Subject Choice to the editor. Returns the project's id. */
@@ -39,12 +40,12 @@ export async function createProjectThroughScreens(
   for (let position = 1; position <= photoCount; position++) {
     await getPhotoCell(page, position).click();
   }
-  await page.getByRole('button', { name: 'Next', exact: true }).click();
+  await getButton(page, 'Next').click();
   const subjectLabel = { person: 'Person', pet: 'Pet', sign: 'Text' }[album];
-  await page.getByRole('radio', { name: subjectLabel }).click();
+  await getRadio(page, subjectLabel).click();
   if (album === 'sign') await page.getByRole('textbox', { name: 'Word or brand name' }).fill(word);
-  else await page.getByRole('radio', { name: /^(Face|Cat|Dog) 1$/ }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  else await getRadio(page, /^(Face|Cat|Dog) 1$/).click();
+  await getButton(page, 'Continue').click();
   await page.waitForURL(/\/project\/[^/]+$/);
   return new URL(page.url()).pathname.replace('/project/', '');
 }

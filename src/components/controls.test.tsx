@@ -54,6 +54,46 @@ test("Back runs the header's onDismiss on Android", async () => {
   expect(onDismiss).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
+test('the system back gesture asks before it drops typed text', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener').mockClear();
+  const { getUrl } = await renderScreen(() => <ScreenHeader unsavedInput="text" />, {
+    route: 'account',
+    url: '/',
+  });
+  act(() => router.push('/account'));
+  function triggerSystemBack(): void {
+    if (Platform.OS === 'android') addListener.mock.calls.findLast(([, listener]) => listener());
+    else
+      screen
+        .UNSAFE_getAllByProps({ preventNativeDismiss: true })
+        .at(-1)!
+        .props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } });
+  }
+  act(triggerSystemBack);
+  pressButton('Keep editing');
+  expect(getUrl()).toBe('/account');
+  act(triggerSystemBack);
+  pressButton('Discard');
+  expect(getUrl()).toBe('/');
+});
+
+test('Back in a prompt asks first only when the text has changed', async () => {
+  const onClose = jest.fn();
+  await renderScreen(() => (
+    <PromptDialog title="Rename" label="Name" onSubmit={jest.fn()} onClose={onClose} />
+  ));
+  const pressBack = () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  pressBack();
+  expect(onClose).toHaveBeenCalledTimes(1);
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Park days');
+  pressBack();
+  pressButton('Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Park days');
+  pressBack();
+  pressButton('Discard');
+  expect(onClose).toHaveBeenCalledTimes(2);
+});
+
 test('a locked segment reports the press and keeps the value', async () => {
   const handlers = { onChange: jest.fn(), onLockedPress: jest.fn() };
   const options = [

@@ -14,7 +14,7 @@ import { ToastRegion } from './toast-region';
 const PADDING = 20;
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
-interface DialogProps {
+export interface DialogProps {
   readonly title: string;
   readonly message?: string;
   /** Scrolls when it does not fit. */

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE, RADIUS, SPACING, type ThemeColor } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
 import { ThemedText } from './themed-text';
@@ -22,11 +21,10 @@ export function HeaderAction({
   style,
   ...touchableProps
 }: HeaderActionProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
-      pressedStyle={{ backgroundColor: colors.surface }}
+      highlightColor="surface"
       {...touchableProps}
       style={[styles.action, style]}>
       <Icon name={icon} color={color} />

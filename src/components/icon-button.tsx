@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { MIN_TARGET_SIZE, OPACITY, RADIUS, type ThemeColor } from '@/constants/theme';
+import { MIN_TARGET_SIZE, RADIUS, type ThemeColor } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { GlassContainer } from './glass-container';
@@ -65,5 +65,5 @@ export function IconButton({
 const styles = StyleSheet.create({
   target: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.full },
-  pressed: { opacity: OPACITY.pressed, transform: [{ scale: 0.94 }] },
+  pressed: { transform: [{ scale: 0.94 }] },
 });

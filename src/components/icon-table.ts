@@ -1,19 +1,13 @@
 import type { SFSymbol } from 'expo-symbols';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Ban from 'lucide-react-native/icons/ban';
 import Calendar from 'lucide-react-native/icons/calendar';
-import Captions from 'lucide-react-native/icons/captions';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -29,7 +23,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
 import Flag from 'lucide-react-native/icons/flag';
 import Folder from 'lucide-react-native/icons/folder';
@@ -44,7 +37,6 @@ import Layers from 'lucide-react-native/icons/layers';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Mail from 'lucide-react-native/icons/mail';
 import Maximize from 'lucide-react-native/icons/maximize';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
@@ -57,7 +49,6 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
-import Pointer from 'lucide-react-native/icons/pointer';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -68,14 +59,12 @@ import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import Signature from 'lucide-react-native/icons/signature';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Spline from 'lucide-react-native/icons/spline';
-import Sun from 'lucide-react-native/icons/sun';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -85,7 +74,6 @@ import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -96,20 +84,14 @@ export const ICONS = {
   account: ['person.crop.circle', CircleUser],
   addPerson: ['person.badge.plus', UserPlus],
   addPhoto: ['plus.rectangle.on.rectangle', ImagePlus],
-  arrowDown: ['arrow.down', ArrowDown],
-  arrowLeft: ['arrow.left', ArrowLeft],
-  arrowRight: ['arrow.right', ArrowRight],
-  arrowUp: ['arrow.up', ArrowUp],
   back: ['chevron.left', ChevronLeft],
   block: ['nosign', Ban],
   calendar: ['calendar', Calendar],
-  captions: ['captions.bubble', Captions],
   chat: ['message', MessageCircle],
   check: ['checkmark', Check],
   checkCircle: ['checkmark.circle', CircleCheck],
   chevronDown: ['chevron.down', ChevronDown],
   chevronRight: ['chevron.right', ChevronRight],
-  chevronUp: ['chevron.up', ChevronUp],
   circle: ['circle', Circle],
   clock: ['clock', Clock],
   close: ['xmark', X],
@@ -117,7 +99,6 @@ export const ICONS = {
   cloudOff: ['icloud.slash', CloudOff],
   crop: ['crop', Crop],
   crosshair: ['scope', Crosshair],
-  document: ['doc.text', FileText],
   download: ['square.and.arrow.down', Download],
   duplicate: ['plus.square.on.square', Copy],
   edit: ['pencil', Pencil],
@@ -134,7 +115,6 @@ export const ICONS = {
   key: ['key', KeyRound],
   layers: ['square.stack.3d.up', Layers],
   lock: ['lock', Lock],
-  mail: ['envelope', Mail],
   microphone: ['mic', Mic],
   microphoneOff: ['mic.slash', MicOff],
   minus: ['minus', Minus],
@@ -164,7 +144,6 @@ export const ICONS = {
   send: ['paperplane', Send],
   settings: ['gearshape', Settings],
   share: ['square.and.arrow.up', Share],
-  shield: ['checkmark.shield', ShieldCheck],
   shuffle: ['shuffle', Shuffle],
   signOut: ['rectangle.portrait.and.arrow.right', LogOut],
   signature: ['signature', Signature],
@@ -172,14 +151,11 @@ export const ICONS = {
   sort: ['arrow.up.arrow.down', ArrowUpDown],
   sparkles: ['sparkles', Sparkles],
   storage: ['internaldrive', HardDrive],
-  sun: ['sun.max', Sun],
   swap: ['arrow.left.arrow.right', ArrowLeftRight],
-  tap: ['hand.tap', Pointer],
   text: ['textformat', Type],
   timer: ['timer', Timer],
   trash: ['trash', Trash2],
   undo: ['arrow.uturn.backward', Undo2],
-  wand: ['wand.and.stars', WandSparkles],
   warning: ['exclamationmark.triangle', TriangleAlert],
   waveform: ['waveform', AudioWaveform],
   zoomIn: ['plus.magnifyingglass', ZoomIn],

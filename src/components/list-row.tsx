@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
 import { RowLabels } from './row-labels';
@@ -34,7 +33,6 @@ export function ListRow({
   disabled,
   onPress,
 }: ListRowProps): ReactElement {
-  const { colors } = useTheme();
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'dangerText' : 'accentText'} />}
@@ -60,7 +58,7 @@ export function ListRow({
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.row, styles.fullBleed]}
-      pressedStyle={{ backgroundColor: colors.surfacePressed }}>
+      highlightColor="surfacePressed">
       {content}
     </Touchable>
   );

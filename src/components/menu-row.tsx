@@ -37,7 +37,7 @@ export function MenuRow({ item, hasSeparator, onPress }: MenuRowProps): ReactEle
       disabled={item.disabled}
       onPress={onPress}
       style={[styles.row, hasSeparator && styles.separator, { borderColor: colors.control }]}
-      pressedStyle={{ backgroundColor: colors.surfacePressed }}>
+      highlightColor="surfacePressed">
       <ThemedText color={color} numberOfLines={2} style={styles.label}>
         {item.label}
       </ThemedText>

@@ -2,12 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, type ModalProps, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useBrowserBack } from '@/hooks/use-browser-back';
+
 interface ModalLayerProps extends Pick<ModalProps, 'visible' | 'onShow' | 'onDismiss'> {
   /** The accessible name. */
   readonly label: string;
   readonly backdropColor?: string;
   readonly children: ReactNode;
-  /** Called by Escape, Android's Back and the screen reader's escape gesture. */
+  /** Called by Escape, Back on Android and in a browser, and the screen reader's escape gesture. */
   onClose(): void;
   onBackdropPress?(): void;
 }
@@ -21,6 +23,7 @@ export function ModalLayer({
   onBackdropPress,
   ...modalProps
 }: ModalLayerProps): ReactElement {
+  useBrowserBack(onClose);
   return (
     <Modal
       {...modalProps}

@@ -51,7 +51,7 @@ export function PhotoPermissionPrompt({
         onPress: () =>
           Platform.OS === 'web' ? setAreStepsOpen(true) : openSettings().catch(showError),
       }}>
-      <Button label="Try again" variant="plain" onPress={requestAccess} />
+      <Button label="Retry" variant="plain" onPress={requestAccess} />
       {areStepsOpen && (
         <ConfirmDialog
           title="Allow photo access"

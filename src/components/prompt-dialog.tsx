@@ -1,12 +1,10 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, type TextInput, type TextInputProps, View } from 'react-native';
+import { type TextInput, type TextInputProps } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
 import { useAsyncPress } from '@/hooks/use-async-press';
 import { describeError } from '@/utils/describe-error';
 
-import { Button } from './button';
-import { Dialog } from './dialog';
+import { FormDialog } from './form-dialog';
 import { TextField } from './text-field';
 
 interface PromptDialogProps {
@@ -52,22 +50,12 @@ export function PromptDialog({
   });
 
   return (
-    <Dialog
+    <FormDialog
       {...dialogProps}
-      isDismissible={false}
+      unsavedInput={trimmedText !== '' && trimmedText !== initialValue && 'text'}
       // Android shows no keyboard for an input that takes focus before its window does.
       onShow={() => inputRef.current?.focus()}
-      footer={
-        <View style={styles.buttons}>
-          <Button label="Cancel" variant="secondary" onPress={onClose} style={styles.button} />
-          <Button
-            label={submitLabel}
-            isLoading={isBusy}
-            onPress={submitText}
-            style={styles.button}
-          />
-        </View>
-      }>
+      submitButton={{ label: submitLabel, isLoading: isBusy, onPress: submitText }}>
       <TextField
         ref={inputRef}
         selectTextOnFocus
@@ -82,11 +70,6 @@ export function PromptDialog({
         }}
         onSubmitEditing={submitText}
       />
-    </Dialog>
+    </FormDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
-});

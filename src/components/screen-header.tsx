@@ -1,16 +1,16 @@
 import type { Href } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { HEADER_HEIGHT, SPACING } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/use-android-back';
+import { useExitGuard } from '@/hooks/use-exit-guard';
 import { useKeyboardShortcuts } from '@/hooks/use-keyboard-shortcuts';
 import { useNavigate } from '@/hooks/use-navigate';
 
+import { DiscardDialog, type UnsavedInput } from './discard-dialog';
 import { IconButton } from './icon-button';
 import { ThemedText } from './themed-text';
-
-export const HEADER_HEIGHT = 60;
 
 interface ScreenHeaderProps {
   /** A string is the screen's heading. An element is rendered as given. */
@@ -18,6 +18,8 @@ interface ScreenHeaderProps {
   readonly dismissal?: 'close' | 'back';
   /** Opens when there is no previous screen, as after a reload. Defaults to Projects. */
   readonly fallbackHref?: Href;
+  /** What leaving would lose. Every way back then asks first. */
+  readonly unsavedInput?: UnsavedInput | false;
   /** Controls at the trailing edge. */
   readonly children?: ReactNode;
   /** Replaces going back, for the button, Escape and Android's Back. */
@@ -28,24 +30,34 @@ export function ScreenHeader({
   title,
   dismissal = 'close',
   fallbackHref,
+  unsavedInput = false,
   children,
   onDismiss,
 }: ScreenHeaderProps): ReactElement {
   const { goBack } = useNavigate();
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const dismissScreen = onDismiss ?? (() => goBack(fallbackHref));
-  useKeyboardShortcuts({ escape: dismissScreen });
-  useAndroidBack(onDismiss);
+  const requestDismissal = unsavedInput ? () => setIsDiscarding(true) : dismissScreen;
+  useKeyboardShortcuts({ escape: requestDismissal });
+  useAndroidBack(unsavedInput ? undefined : onDismiss);
+  useExitGuard(unsavedInput !== false, requestDismissal);
+
+  function discardInput(): void {
+    setIsDiscarding(false);
+    dismissScreen();
+  }
+
   return (
     <View style={styles.header}>
       <IconButton
         icon={dismissal}
         label={dismissal === 'close' ? 'Close' : 'Back'}
         variant="filled"
-        onPress={dismissScreen}
+        onPress={requestDismissal}
       />
       <View style={styles.title}>
         {typeof title === 'string' ? (
-          <ThemedText role="heading" variant="headline" numberOfLines={1}>
+          <ThemedText role="heading" variant="headline" numberOfLines={2}>
             {title}
           </ThemedText>
         ) : (
@@ -53,6 +65,13 @@ export function ScreenHeader({
         )}
       </View>
       <View style={styles.actions}>{children}</View>
+      {isDiscarding && unsavedInput && (
+        <DiscardDialog
+          unsavedInput={unsavedInput}
+          onDiscard={discardInput}
+          onCancel={() => setIsDiscarding(false)}
+        />
+      )}
     </View>
   );
 }

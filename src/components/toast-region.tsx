@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { COLORS, RADIUS, SPACING } from '@/constants/theme';
+import { COLORS, HEADER_HEIGHT, RADIUS, SPACING } from '@/constants/theme';
 import { ColorSchemeContext } from '@/hooks/use-theme';
 import { useStores } from '@/stores/stores-context';
 
 import { Button } from './button';
 import { FloatingPanel } from './floating-panel';
-import { HEADER_HEIGHT } from './screen-header';
 import { ThemedText } from './themed-text';
 
 interface ToastRegionProps {

@@ -36,6 +36,12 @@ export function useKeyboardShortcuts(shortcuts: KeyboardShortcuts): void {
     const handleShortcut = shortcuts[getShortcutName(event)];
     if (!handleShortcut) return;
     event.preventDefault();
+    // A modal closes when Escape is released, which would dismiss a question that this press opens.
+    if (event.key === 'Escape')
+      window.addEventListener('keyup', (release) => release.stopPropagation(), {
+        capture: true,
+        once: true,
+      });
     handleShortcut();
   });
 

@@ -85,7 +85,7 @@ export function AccountForm({
 }
 
 const styles = StyleSheet.create({
-  form: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: SPACING.md },
+  form: { gap: SPACING.md },
   introduction: { gap: SPACING.sm, marginBottom: SPACING.sm },
   submitButton: { marginTop: SPACING.sm },
   alternatives: { gap: SPACING.xs, marginTop: -SPACING.sm },

@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 
-import { ChatDataPlaceholder, ConnectionBanner } from '@/components/chat-connection';
-import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
+import { ChatDataPlaceholder } from '@/components/chat-connection';
 import { useChatSession } from '@/hooks/use-chat-session';
 import { useNavigate } from '@/hooks/use-navigate';
 
 import { AccountDetails } from './account-details';
+import { AccountLayout } from './account-layout';
 import { SignInFlow } from './sign-in-flow';
 
 /** With `?intent=signIn`, returns to Chats as soon as the account is complete. */
@@ -22,25 +21,17 @@ export function AccountScreen(): ReactElement {
     if (isFinished) goBack('/chats');
   }, [isFinished, goBack]);
 
-  function renderContent(): ReactElement {
-    if (isLoading || isFinished) return <ChatDataPlaceholder />;
-    return user && profile ? (
-      <AccountDetails user={user} profile={profile} />
-    ) : (
-      <SignInFlow user={user ?? null} />
+  if (isLoading || isFinished) {
+    return (
+      <AccountLayout>
+        <ChatDataPlaceholder />
+      </AccountLayout>
     );
   }
-
+  if (!user || !profile) return <SignInFlow user={user ?? null} />;
   return (
-    <Screen
-      isScrollable
-      header={
-        <>
-          <ScreenHeader title={profile && !isFinished ? 'Account' : undefined} dismissal="back" />
-          <ConnectionBanner />
-        </>
-      }>
-      {renderContent()}
-    </Screen>
+    <AccountLayout title="Account">
+      <AccountDetails user={user} profile={profile} />
+    </AccountLayout>
   );
 }

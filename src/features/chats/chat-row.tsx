@@ -49,7 +49,7 @@ export function ChatRow({
       disabled={disabled}
       onPress={onPress}
       style={[getCardStyle(colors), styles.row]}
-      pressedStyle={{ backgroundColor: colors.surfacePressed }}>
+      highlightColor="surfacePressed">
       <Avatar name={chat.title} size={48} />
       <View style={cardStyles.body}>
         <ThemedText variant="headline" numberOfLines={1}>

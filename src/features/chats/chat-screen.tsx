@@ -41,7 +41,7 @@ function ChatView({ viewer, chats, isConnected }: ReadySession): ReactElement {
           icon="lock"
           title="You’re not in this chat"
           message="Ask someone in it to invite you."
-          action={{ label: 'Go to Chats', onPress: openChats }}
+          action={{ label: 'Go to chats', onPress: openChats }}
         />
       </Screen>
     );

@@ -41,7 +41,7 @@ export function SendDialog({ chatId, disabled, onClose }: SendDialogProps): Reac
           icon="film"
           title="No exported videos"
           message="Export a project, then send it here."
-          action={{ label: 'Go to Projects', onPress: openProjects }}
+          action={{ label: 'Go to projects', onPress: openProjects }}
         />
       </Dialog>
     );
@@ -65,7 +65,7 @@ export function SendDialog({ chatId, disabled, onClose }: SendDialogProps): Reac
                 sendVideo(chatId, video);
               }}
               style={[getCardStyle(colors), styles.row]}
-              pressedStyle={{ backgroundColor: colors.surfacePressed }}>
+              highlightColor="surfacePressed">
               {video.coverAssetId && (
                 <PhotoThumbnail
                   assetId={video.coverAssetId}

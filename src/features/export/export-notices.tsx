@@ -59,7 +59,7 @@ export function ExportNotices(props: ExportNoticesProps): ReactElement {
             tone="error"
             message={`Automatic alignment couldn’t start, so ${formatCount(pendingCount, 'photo is', 'photos are')} left out.`}
             action={{
-              label: 'Try again',
+              label: 'Retry',
               onPress: () => recognition.getState().retryRecognition(),
             }}
           />

@@ -27,9 +27,8 @@ interface PhotoChooserProps {
 export function PhotoChooser({ project, photos, onClose }: PhotoChooserProps): ReactElement {
   const showToast = useShowToast();
   const { editWithUndoToast } = useProjectEditor(project.id);
-  const [selectedIds, setSelectedIds] = useState(() =>
-    photos.slice(0, FREE_PHOTO_LIMIT).map(({ id }) => id),
-  );
+  const [initialIds] = useState(() => photos.slice(0, FREE_PHOTO_LIMIT).map(({ id }) => id));
+  const [selectedIds, setSelectedIds] = useState(initialIds);
 
   function togglePhoto(photoId: string): void {
     if (selectedIds.includes(photoId)) setSelectedIds(selectedIds.filter((id) => id !== photoId));
@@ -54,6 +53,7 @@ export function PhotoChooser({ project, photos, onClose }: PhotoChooserProps): R
         <ScreenHeader
           title={`Choose ${FREE_PHOTO_LIMIT} photos`}
           dismissal="back"
+          unsavedInput={selectedIds !== initialIds && selectedIds.length > 0 && 'selection'}
           onDismiss={onClose}>
           <Button
             label="Clear"

@@ -55,7 +55,7 @@ export function ResultsView({ project, search, onChangeScope }: ResultsViewProps
     const inputs = await readPhotoInputs(services, assets);
     const outcome = editWithUndoToast(
       (current) => addSearchMatches(current, selectedMatches, inputs, services.createId),
-      `Added ${formatCount(selectedCount, 'photo')}`,
+      `Added ${formatCount(selectedCount, 'photo')}.`,
     );
     if (outcome === 'photoLimit') return;
     selection.deselectMatches(selectedMatches);
@@ -86,7 +86,11 @@ export function ResultsView({ project, search, onChangeScope }: ResultsViewProps
   return (
     <Screen
       header={
-        <ScreenHeader title={SCREEN_TITLE} dismissal="back" onDismiss={onChangeScope}>
+        <ScreenHeader
+          title={SCREEN_TITLE}
+          dismissal="back"
+          unsavedInput={selectedCount > 0 && 'selection'}
+          onDismiss={onChangeScope}>
           {tier === 'free' && (
             <ThemedText variant="headline" isTabular>
               {`${project.photos.length + selectedCount}/${photoLimit}`}

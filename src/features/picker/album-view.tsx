@@ -5,12 +5,13 @@ import { Banner } from '@/components/banner';
 import { LoadingState } from '@/components/loading-state';
 import { SPACING } from '@/constants/theme';
 import { useShowToast } from '@/hooks/use-show-toast';
-import type { AssetQuery } from '@/services/photo-library';
+import type { AssetQuery, LibraryAsset } from '@/services/photo-library';
 import { useServices } from '@/services/services-context';
 
 import { createAssetPager } from './asset-pager';
 import { LibraryFailure } from './library-failure';
 import { PhotoGrid } from './photo-grid';
+import { mergeAssets } from './selection-edits';
 import type { PhotoSelection } from './use-photo-selection';
 
 /** The end of a range that the next tap sets. */
@@ -19,6 +20,8 @@ export type RangeStep = 'first' | 'last' | null;
 interface AlbumViewProps {
   /** Read once: give the view a new key when it changes. */
   readonly query: Pick<AssetQuery, 'albumId' | 'order'>;
+  /** Shown before the photos of `query`. */
+  readonly pinnedAssets: readonly LibraryAsset[];
   readonly selection: PhotoSelection;
   readonly rangeStep: RangeStep;
   readonly emptyState: ReactElement;
@@ -27,6 +30,7 @@ interface AlbumViewProps {
 
 export function AlbumView({
   query,
+  pinnedAssets,
   selection,
   rangeStep,
   emptyState,
@@ -35,7 +39,8 @@ export function AlbumView({
   const { photoLibrary } = useServices();
   const showToast = useShowToast();
   const [pager] = useState(() => createAssetPager(photoLibrary, query));
-  const { assets, status, loadNextPage, reloadPages } = useStore(pager);
+  const { assets: pagedAssets, status, loadNextPage, reloadPages } = useStore(pager);
+  const assets = pinnedAssets.length > 0 ? mergeAssets(pinnedAssets, pagedAssets) : pagedAssets;
   const lastTappedIdRef = useRef<string | null>(null);
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/banner';
-import { ConfirmDialog } from '@/components/confirm-dialog';
+import { DiscardDialog } from '@/components/discard-dialog';
 import { PhotoLimitDialog } from '@/components/photo-limit-dialog';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
@@ -30,6 +30,7 @@ import { PickerActions } from './picker-actions';
 import { PickerToolbar } from './picker-toolbar';
 import { usePhotoImport } from './use-photo-import';
 import { usePhotoSelection } from './use-photo-selection';
+import { usePinnedAssets } from './use-pinned-assets';
 
 interface PhotoPickerProps {
   /** The project to add photos to. Null starts a new one. */
@@ -44,13 +45,16 @@ export function PhotoPicker({ project, hasLimitedAccess }: PhotoPickerProps): Re
   const showToast = useShowToast();
   const tier = useTier();
   const selection = usePhotoSelection(project);
+  const { pinnedAssets, importCount, pinAssets } = usePinnedAssets();
   const photoImport = usePhotoImport((assets) => {
+    pinAssets(assets);
     updateSelection(LIBRARY_VIEW);
     selection.selectAssets(assets);
   });
   const receiverRef = useRef<FileReceiverHandle>(null);
   const [rangeStep, setRangeStep] = useState<RangeStep>(null);
   const [isDiscarding, setIsDiscarding] = useState(false);
+
   useKeyboardShortcuts({ 'mod+a': selection.selectAll });
 
   const openChooser = (kind: FileChooserKind): void => receiverRef.current?.openChooser(kind);
@@ -58,6 +62,7 @@ export function PhotoPicker({ project, hasLimitedAccess }: PhotoPickerProps): Re
     photoLibrary.manageLimitedAccess().catch((error: unknown) => showToast(describeError(error)));
 
   function closePicker(): void {
+    setIsDiscarding(false);
     resetSelection();
     goBack(project ? `/project/${project.id}` : '/');
   }
@@ -69,6 +74,8 @@ export function PhotoPicker({ project, hasLimitedAccess }: PhotoPickerProps): Re
       header={
         <ScreenHeader
           title={<AlbumMenu />}
+
+          // The selection is stored, so a reload or the browser's Back needs no question.
           onDismiss={assets.length > 0 ? () => setIsDiscarding(true) : closePicker}>
           <ThemedText variant="headline" aria-live="polite" isTabular>
             {tier === 'free' ? `${totalCount}/${limit}` : formatCount(totalCount, 'photo')}
@@ -104,8 +111,9 @@ export function PhotoPicker({ project, hasLimitedAccess }: PhotoPickerProps): Re
         />
       )}
       <AlbumView
-        key={`${order}:${album?.id}`}
+        key={`${order}:${album?.id}:${importCount}`}
         query={{ albumId: album?.id ?? null, order }}
+        pinnedAssets={!album && order === LIBRARY_VIEW.order ? pinnedAssets : []}
         selection={selection}
         rangeStep={rangeStep}
         emptyState={<EmptyLibrary onOpenChooser={openChooser} />}
@@ -120,12 +128,10 @@ export function PhotoPicker({ project, hasLimitedAccess }: PhotoPickerProps): Re
         )
       )}
       {isDiscarding && (
-        <ConfirmDialog
-          title="Discard your selection?"
-          message={`You’ve selected ${formatCount(assets.length, 'photo')}. Nothing is deleted from your library.`}
-          actions={[{ label: 'Discard', variant: 'destructive', onPress: closePicker }]}
-          cancelLabel="Keep selecting"
-          onClose={() => setIsDiscarding(false)}
+        <DiscardDialog
+          unsavedInput="selection"
+          onDiscard={closePicker}
+          onCancel={() => setIsDiscarding(false)}
         />
       )}
     </Screen>

@@ -1,7 +1,7 @@
 import type { LibraryAsset } from '@/services/photo-library';
 
 /** Photos without a capture time come first, as in the library. Ties keep the order of `assets`. */
-function sortOldestFirst(assets: readonly LibraryAsset[]): LibraryAsset[] {
+export function sortOldestFirst(assets: readonly LibraryAsset[]): LibraryAsset[] {
   const getSortKey = (asset: LibraryAsset): number =>
     asset.captureTimeMs ?? Number.MIN_SAFE_INTEGER;
   return [...assets].sort((first, second) => getSortKey(first) - getSortKey(second));

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { getPhotoLimit } from '@/core/entitlement/limits';
@@ -15,6 +15,7 @@ import { formatCount } from '@/utils/format';
 import { playHaptic } from '@/utils/haptics';
 
 import { extendSelection } from './selection-edits';
+import { useAssetDeletion } from './use-asset-deletion';
 
 export interface PhotoSelection {
   readonly assets: readonly LibraryAsset[];
@@ -67,18 +68,9 @@ export function usePhotoSelection(project: Project | null): PhotoSelection {
     showToast(message, tier === 'free' ? upgrade : undefined);
   }
 
-  const deselectDeletedAssets = useEffectEvent(async () => {
-    const assetIds = getAssets().map(({ id }) => id);
-    const availability = await photoLibrary.getAvailability(assetIds);
-    const deletedIds = new Set(assetIds.filter((_, index) => availability[index] === 'missing'));
-    if (deletedIds.size > 0) setAssets(getAssets().filter(({ id }) => !deletedIds.has(id)));
-  });
-
-  useEffect(() => {
-    const checkSelection = (): void => void deselectDeletedAssets().catch(console.warn);
-    checkSelection();
-    return photoLibrary.subscribeToChanges(checkSelection);
-  }, [photoLibrary]);
+  useAssetDeletion(assets, (deletedIds) =>
+    setAssets(getAssets().filter(({ id }) => !deletedIds.has(id))),
+  );
 
   return {
     assets,

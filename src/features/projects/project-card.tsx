@@ -78,7 +78,7 @@ export function ProjectCard({
       <Touchable
         onPress={() => !isSwipingRef.current && onOpen()}
         style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}
-        pressedStyle={{ backgroundColor: colors.surfacePressed }}>
+        highlightColor="surfacePressed">
         <View style={[styles.cover, { backgroundColor: colors.control }]}>
           <Icon
             name={summary ? 'photo' : 'warning'}

@@ -26,25 +26,26 @@ export function AcceptAllGrid({
   onClose,
 }: AcceptAllGridProps): ReactElement {
   const columnCount = useIsWide() ? 4 : 3;
-  // A photo that is flagged while the grid is open starts unticked, because the user may not see it.
-  const [tickedIds, setTickedIds] = useState(() => new Set(photos.map(({ id }) => id)));
-  const acceptedIds = photos.map(({ id }) => id).filter((id) => tickedIds.has(id));
+  // A photo that is flagged while the grid is open starts unselected, because the user may not see it.
+  const [initialIds] = useState(() => new Set(photos.map(({ id }) => id)));
+  const [selectedIds, setSelectedIds] = useState(initialIds);
+  const acceptedIds = photos.map(({ id }) => id).filter((id) => selectedIds.has(id));
 
   function togglePhoto(photoId: string): void {
-    const nextIds = new Set(tickedIds);
+    const nextIds = new Set(selectedIds);
     if (!nextIds.delete(photoId)) nextIds.add(photoId);
-    setTickedIds(nextIds);
+    setSelectedIds(nextIds);
   }
 
   function renderPhoto({ item: photo }: { item: ProjectPhoto }): ReactElement {
-    const isTicked = tickedIds.has(photo.id);
+    const isSelected = selectedIds.has(photo.id);
     return (
       <SelectableStill
         photo={photo}
         subjectType={project.subjectType}
         label={`Photo ${project.photos.indexOf(photo) + 1}`}
-        isSelected={isTicked}
-        isDimmed={!isTicked}
+        isSelected={isSelected}
+        isDimmed={!isSelected}
         onToggle={() => togglePhoto(photo.id)}
       />
     );
@@ -52,7 +53,14 @@ export function AcceptAllGrid({
 
   return (
     <Screen
-      header={<ScreenHeader title="Accept all" dismissal="back" onDismiss={onClose} />}
+      header={
+        <ScreenHeader
+          title="Accept all"
+          dismissal="back"
+          unsavedInput={selectedIds !== initialIds && 'selection'}
+          onDismiss={onClose}
+        />
+      }
       footer={
         <Button
           label={`Accept ${formatCount(acceptedIds.length, 'photo')}`}

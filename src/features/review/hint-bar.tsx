@@ -9,6 +9,8 @@ import { useKeyboardShortcuts } from '@/hooks/use-keyboard-shortcuts';
 import type { ReviewQueue } from './use-review-queue';
 
 interface HintBarProps {
+  /** Why the photo is flagged. */
+  readonly reason: string | null;
   readonly hint: string;
   readonly queue: ReviewQueue;
   onOpenIndex(index: number): void;
@@ -16,6 +18,7 @@ interface HintBarProps {
 
 /** The current instruction, between the buttons that step through the queue without saving. */
 export function HintBar({
+  reason,
   hint,
   queue: { photos, index },
   onOpenIndex,
@@ -35,15 +38,26 @@ export function HintBar({
           onPress={() => stepQueue(-1)}
         />
       )}
-      <ThemedText
-        aria-live="polite"
-        variant="subheadline"
-        color="textSecondary"
-        align="center"
-        maxFontSizeMultiplier={1.4}
-        style={styles.hint}>
-        {hint}
-      </ThemedText>
+      <View aria-live="polite" style={styles.texts}>
+        {reason !== null && (
+          <ThemedText
+            variant="subheadline"
+            weight="semibold"
+            color="warningText"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}>
+            {reason}
+          </ThemedText>
+        )}
+        <ThemedText
+          variant={reason === null ? 'subheadline' : 'footnote'}
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={1.4}>
+          {hint}
+        </ThemedText>
+      </View>
       {photos.length > 1 && (
         <IconButton
           icon="chevronRight"
@@ -57,13 +71,13 @@ export function HintBar({
 }
 
 const styles = StyleSheet.create({
-  // Two lines fit, so a change of hint does not resize the stage during a drag.
+  // The reason and two lines fit, so a change of hint does not resize the stage during a drag.
   bar: {
-    minHeight: 48,
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
   },
-  hint: { flex: 1 },
+  texts: { flex: 1 },
 });

@@ -2,18 +2,16 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/banner';
-import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { EmptyState } from '@/components/empty-state';
 import { LoadingState } from '@/components/loading-state';
 import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
-import { ThemedText } from '@/components/themed-text';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import type { Size } from '@/core/geometry/types';
 import { saveManualAnchors } from '@/core/project/alignment-edits';
 import { type AlignedPhoto, isIncluded } from '@/core/project/photos';
 import type { Project, ProjectPhoto } from '@/core/project/schema';
+import { useExitGuard } from '@/hooks/use-exit-guard';
 import { useHasModelError } from '@/hooks/use-has-model-error';
 import { useProjectEditor } from '@/hooks/use-project-editor';
 import { useStores } from '@/stores/stores-context';
@@ -23,10 +21,12 @@ import { playHaptic } from '@/utils/haptics';
 import { HintBar } from './hint-bar';
 import { canSaveDraft } from './marker-draft';
 import { ReviewActions } from './review-actions';
+import { ReviewHeader } from './review-header';
+import { describeReviewReason } from './review-reason';
 import { getHint } from './review-texts';
 import { ReviewTools } from './review-tools';
 import { ReviewStage } from './stage/review-stage';
-import { useCandidates } from './use-candidates';
+import { mergeCandidates, useDetections } from './use-detections';
 import { useMarkerEditor } from './use-marker-editor';
 import { usePhotoImages } from './use-photo-images';
 import type { ReviewQueue } from './use-review-queue';
@@ -64,10 +64,11 @@ export function PhotoReview({
   };
   const editor = useMarkerEditor(project.id, context);
 
-  const candidates = useCandidates(project, photo);
+  const detections = useDetections(project, photo);
   const previousPhoto = findPreviousPhoto(project, photo);
   const { draft } = editor;
   const canSave = images !== null && canSaveDraft(draft, context);
+  const hasUnsavedMarkers = draft.isModified && canSave;
 
   function saveMarkers(exitPhoto = queue.finishPhoto): void {
     editProject((current) => saveManualAnchors(current, photo.id, draft.anchors, photoSize));
@@ -76,9 +77,12 @@ export function PhotoReview({
   }
 
   function requestExit(exitPhoto: () => void): void {
-    if (draft.isModified && canSave) setUnconfirmedExit(() => exitPhoto);
+    if (hasUnsavedMarkers) setUnconfirmedExit(() => exitPhoto);
     else exitPhoto();
   }
+
+  const requestClose = (): void => requestExit(queue.closeReview);
+  useExitGuard(hasUnsavedMarkers, requestClose);
 
   const isComplete =
     project.subjectType === 'custom' && !photo.anchors && draft.isPlacedByTaps && canSave;
@@ -88,21 +92,12 @@ export function PhotoReview({
   }, [isComplete]);
 
   const header = (
-    <ScreenHeader title="Review" onDismiss={() => requestExit(queue.closeReview)}>
-      {onAcceptAll && (
-        <Button
-          label="Accept all"
-          variant="plain"
-          isCompact
-          onPress={() => requestExit(onAcceptAll)}
-        />
-      )}
-      <ThemedText variant="subheadline" color="textSecondary" isTabular>
-        {queue.photos.length > 1
-          ? `${queue.index + 1} of ${queue.photos.length}`
-          : `Photo ${project.photos.indexOf(photo) + 1}`}
-      </ThemedText>
-    </ScreenHeader>
+    <ReviewHeader
+      queue={queue}
+      photoIndex={project.photos.indexOf(photo)}
+      onAcceptAll={onAcceptAll && (() => requestExit(onAcceptAll))}
+      onClose={requestClose}
+    />
   );
   const placeholder = error ? (
     <ScrollView contentContainerStyle={styles.message}>
@@ -110,7 +105,7 @@ export function PhotoReview({
         icon="missingPhoto"
         title="Can’t open this photo"
         message={describeError(error)}
-        action={{ label: 'Try again', variant: 'secondary', onPress: retryLoading }}
+        action={{ label: 'Retry', variant: 'secondary', onPress: retryLoading }}
       />
     </ScrollView>
   ) : (
@@ -138,7 +133,7 @@ export function PhotoReview({
           <ReviewStage
             editor={editor}
             images={images}
-            candidates={candidates}
+            candidates={mergeCandidates(detections)}
             previousPhoto={previousPhoto}
             isOverlayVisible={isOverlayVisible}
             isLocked={queue.isLocked}
@@ -149,6 +144,7 @@ export function PhotoReview({
       </View>
       <View style={styles.controls}>
         <HintBar
+          reason={error ? null : describeReviewReason(project, photo, detections)}
           hint={
             images
               ? getHint(draft, context, { hasGuide: Boolean(previousPhoto), hasModelError })

@@ -108,7 +108,7 @@ describe('ReviewScreen', () => {
     expect(await screen.findByText('Can’t open this photo')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
     decodePhoto?.mockRestore();
-    await pressButton('Try again');
+    await pressButton('Retry');
     expect(await screen.findByRole('button', { name: 'Left marker' })).toBeOnTheScreen();
   });
 });

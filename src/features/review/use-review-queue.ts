@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 
 import type { Project, ProjectPhoto } from '@/core/project/schema';
-import { validateSubjectText } from '@/core/recognition/text/validate-subject-text';
 import { useAssetAvailability } from '@/hooks/use-asset-availability';
 import { useHasModelError } from '@/hooks/use-has-model-error';
 import { useNavigate } from '@/hooks/use-navigate';
+
+import { isManualSubject } from './review-reason';
 
 const DOUBLE_TAP_TIMEOUT_MS = 350;
 
@@ -19,11 +20,6 @@ export interface ReviewQueue {
   /** Drops the photos that no longer need a look, and opens the first one that does. */
   restartQueue(): void;
   closeReview(): void;
-}
-
-function isManualSubject({ subjectType, subjectText }: Project): boolean {
-  if (subjectType !== 'text') return subjectType === 'custom';
-  return validateSubjectText(subjectText ?? '').status !== 'readable';
 }
 
 /**

@@ -11,7 +11,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
         icon="warning"
         title="Something went wrong"
         message="Your projects are still saved on this device."
-        action={{ label: 'Try again', onPress: retry }}
+        action={{ label: 'Retry', onPress: retry }}
       />
     </Screen>
   );

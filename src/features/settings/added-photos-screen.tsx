@@ -48,7 +48,7 @@ function AddedPhotos({ importer }: { readonly importer: PhotoImporter }): ReactE
 
   function renderContent(): ReactElement {
     if (hasFailed) {
-      const action = { label: 'Try again', onPress: reload };
+      const action = { label: 'Retry', onPress: reload };
       return <EmptyState icon="warning" title="Photos couldn’t be loaded" action={action} />;
     }
     if (!assetIds) return <LoadingState />;

@@ -50,7 +50,7 @@ export function LicensesScreen(): ReactElement {
           icon="offline"
           title="Licences couldn’t be loaded"
           message="Check your connection."
-          action={{ label: 'Try again', onPress: notices.reload }}
+          action={{ label: 'Retry', onPress: notices.reload }}
         />
       ) : (
         <LoadingState />

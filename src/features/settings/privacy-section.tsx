@@ -7,7 +7,7 @@ export function PrivacySection(): ReactElement {
   return (
     <ListGroup
       title="What stays on this device"
-      footer="A finished video leaves this device only when you share it or send it to a chat. Chats also store your e-mail address, handle and chat titles.">
+      footer="A finished video leaves this device only when you share it or send it to a chat. Chats also store your email address, handle and chat titles.">
       <ListRow
         icon="photos"
         label="Photos and projects"

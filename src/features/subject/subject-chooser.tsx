@@ -46,6 +46,10 @@ export function SubjectChooser({
       onChoose({ subject, manualPhotoIndex: alignment === 'manual' ? photoIndex : null }),
   );
   const isText = subject.subjectType === 'text';
+  const hasTypedWord =
+    Boolean(subject.subjectText) &&
+    subject.subjectText !== currentSubject?.subjectText &&
+    !draft.selectedCandidate;
   const prompt = getPrompt(draft);
 
   return (
@@ -57,6 +61,7 @@ export function SubjectChooser({
           title={currentSubject ? 'Change subject' : 'Choose a subject'}
           dismissal="back"
           fallbackHref={fallbackHref}
+          unsavedInput={hasTypedWord && 'text'}
         />
       }
       footer={

@@ -35,6 +35,14 @@ async function renderForSelection(getCandidates: Parameters<typeof createScripte
   return submitChoice;
 }
 
+test('asks before Back drops a typed word', async () => {
+  await renderForSelection(() => []);
+  await pressControl('Text', 'radio');
+  await fireEventAsync.changeText(screen.getByLabelText('Word or brand name'), 'Cafe');
+  await pressControl('Back');
+  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
 test('offers the first photo that has a pet, and follows the tapped one', async () => {
   const submitChoice = await renderForSelection(({ assetId, subjectType }) => {
     if (assetId === 'asset-0') throw new AppError('photoUnreadable', 'damaged');

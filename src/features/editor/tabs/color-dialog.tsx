@@ -2,8 +2,7 @@ import { colord } from 'colord';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Dialog } from '@/components/dialog';
+import { FormDialog } from '@/components/form-dialog';
 import { Slider } from '@/components/slider';
 import { THUMB_SIZE } from '@/components/slider-scale';
 import { TextField } from '@/components/text-field';
@@ -60,10 +59,11 @@ export function ColorDialog({ initialColor, onSelect, onClose }: ColorDialogProp
   }
 
   return (
-    <Dialog
+    <FormDialog
       title="Background colour"
-      onClose={onClose}
-      footer={<Button label="Use colour" disabled={!isValid} onPress={applyColor} />}>
+      unsavedInput={text !== initialColor && 'color'}
+      submitButton={{ label: 'Apply', disabled: !isValid, onPress: applyColor }}
+      onClose={onClose}>
       <View
         style={[
           styles.sample,
@@ -111,7 +111,7 @@ export function ColorDialog({ initialColor, onSelect, onClose }: ColorDialogProp
         onChangeText={updateText}
         onSubmitEditing={applyColor}
       />
-    </Dialog>
+    </FormDialog>
   );
 }
 

@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { HeaderAction } from '@/components/header-action';
-import { Menu } from '@/components/menu';
 import { RenameProjectDialog } from '@/components/rename-project-dialog';
 import { SPACING } from '@/constants/theme';
 import { useNavigate } from '@/hooks/use-navigate';
 
 import type { EditorProps } from '../editor-props';
 import { ArrangeDialog } from './arrange-dialog';
+import { ProjectMenu } from './project-menu';
 
 export function ToolColumn({
   width,
@@ -44,29 +44,7 @@ export function ToolColumn({
           disabled={project.photos.length < 2}
           onPress={() => setDialogName('arrange')}
         />
-        <Menu
-          label="Project"
-          items={[
-            {
-              label: 'Add photos',
-              icon: 'addPhoto',
-              onPress: () => push(`/picker?projectId=${project.id}`),
-            },
-            {
-              label: 'Change subject',
-              icon: 'crosshair',
-              disabled: project.photos.length === 0,
-              onPress: () => push(`/subject?projectId=${project.id}`),
-            },
-            {
-              label: 'Exported videos',
-              icon: 'film',
-              onPress: () => push(`/project/${project.id}/videos`),
-            },
-            { label: 'Rename', icon: 'edit', onPress: () => setDialogName('rename') },
-          ]}
-          renderTrigger={(openMenu) => <HeaderAction icon="more" label="More" onPress={openMenu} />}
-        />
+        <ProjectMenu {...editorProps} onRename={() => setDialogName('rename')} />
       </ScrollView>
       {dialogName === 'arrange' && <ArrangeDialog {...editorProps} onClose={closeDialog} />}
       {dialogName === 'rename' && <RenameProjectDialog project={project} onClose={closeDialog} />}

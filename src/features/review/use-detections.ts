@@ -11,7 +11,7 @@ import { useStores } from '@/stores/stores-context';
 const MAX_CANDIDATE_COUNT = 16;
 
 /** Drops a candidate where an earlier detection already has one. */
-function mergeCandidates(detections: readonly Detection[]): Candidate[] {
+export function mergeCandidates(detections: readonly Detection[]): Candidate[] {
   return detections
     .flatMap(({ candidates, photoSize }, index) =>
       candidates.filter(
@@ -25,13 +25,16 @@ function mergeCandidates(detections: readonly Detection[]): Candidate[] {
     .slice(0, MAX_CANDIDATE_COUNT);
 }
 
-/** Returns the faces or words in `photo`. They are a shortcut, so a failure leaves the list empty. */
-export function useCandidates(
+/**
+ * Returns the detection of the subject in `photo`, followed for a word by the detection of every
+ * word. Review works without them, so a failure leaves the list empty.
+ */
+export function useDetections(
   { subjectType, subjectText }: Subject,
   { assetId, alignStatus }: ProjectPhoto,
-): readonly Candidate[] {
+): readonly Detection[] {
   const recognizer = useStore(useStores().recognition, (state) => state.recognizer);
-  const [result, setResult] = useState<{ assetId: string; candidates: Candidate[] }>();
+  const [result, setResult] = useState<{ assetId: string; detections: Detection[] }>();
 
   useEffect(() => {
     if (subjectType === 'custom' || alignStatus === 'pending') return;
@@ -45,14 +48,14 @@ export function useCandidates(
     const { signal } = controller;
     Promise.all(requests.map((request) => recognizer.detect(request, signal))).then(
       (detections) => {
-        if (!signal.aborted) setResult({ assetId, candidates: mergeCandidates(detections) });
+        if (!signal.aborted) setResult({ assetId, detections });
       },
       (error: unknown) => {
-        if (!signal.aborted) console.warn(`no candidates for assetId ${assetId}`, error);
+        if (!signal.aborted) console.warn(`detection failed for assetId ${assetId}`, error);
       },
     );
     return () => controller.abort();
   }, [alignStatus, assetId, recognizer, subjectText, subjectType]);
 
-  return result?.assetId === assetId ? result.candidates : [];
+  return result?.assetId === assetId ? result.detections : [];
 }

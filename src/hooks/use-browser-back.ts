@@ -1,0 +1,2 @@
+/** Only the web variant has a browser. */
+export function useBrowserBack(_onBack: (() => void) | undefined): void {}
