@@ -13,7 +13,7 @@ test('the theme, the dev panel and a purchase survive a reload', async ({ page }
   await page.keyboard.press('Escape');
 
   await getButton(page, 'Plan, Free').click();
-  await expect(getRadio(page, /5,400 a year Save 43%/)).toBeChecked();
+  await expect(getRadio(page, /Save 43% .5,400 a year/)).toBeChecked();
   await expectAccessible(page);
   await getButton(page, 'Subscribe').click();
   await expect(getButton(page, 'Plan, Pro')).toBeVisible();

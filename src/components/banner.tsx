@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { RADIUS, type ThemeColor } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, type ThemeColor } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { type Action, Button } from './button';
 import { Icon, type IconName } from './icon';
-import { ThemedText } from './themed-text';
+import { MaxFontScaleContext, ThemedText } from './themed-text';
 
 type BannerTone = 'info' | 'warning' | 'error';
 
@@ -30,14 +30,16 @@ export function Banner({ message, tone = 'info', icon, action, style }: BannerPr
   return (
     <View style={[styles.banner, { backgroundColor: colors[appearance.fill] }, style]}>
       <Icon name={icon ?? appearance.icon} size={18} color={appearance.iconColor} />
-      <ThemedText
-        role={tone === 'info' ? undefined : 'alert'}
-        aria-live="polite"
-        variant="subheadline"
-        style={styles.message}>
-        {message}
-      </ThemedText>
-      {action && <Button {...action} variant="plain" isCompact style={styles.action} />}
+      <MaxFontScaleContext value={MAX_FONT_SCALE.bar}>
+        <ThemedText
+          role={tone === 'info' ? undefined : 'alert'}
+          aria-live="polite"
+          variant="subheadline"
+          style={styles.message}>
+          {message}
+        </ThemedText>
+        {action && <Button {...action} variant="plain" isCompact style={styles.action} />}
+      </MaxFontScaleContext>
     </View>
   );
 }

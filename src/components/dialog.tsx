@@ -61,7 +61,12 @@ export function Dialog({
           }
           style={[styles.panel, margins]}>
           <View style={styles.header}>
-            <ThemedText role="heading" aria-level={2} variant="title3" style={styles.title}>
+            <ThemedText
+              role="heading"
+              aria-level={2}
+              variant="title3"
+              numberOfLines={4}
+              style={styles.title}>
               {title}
             </ThemedText>
             {isDismissible && (

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
@@ -16,7 +16,7 @@ interface EmptyStateProps {
   readonly children?: ReactNode;
 }
 
-/** Fills its parent. Used for empty, error and permission states. */
+/** Fills its parent, and scrolls when it does not fit. Used for empty, error and permission states. */
 export function EmptyState({
   icon,
   title,
@@ -25,7 +25,10 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.container}>
       <Icon name={icon} size={52} color="textSecondary" />
       <ThemedText
         role="heading"
@@ -42,11 +45,12 @@ export function EmptyState({
       ) : null}
       {action && <Button {...action} style={styles.action} />}
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  scrollView: { alignSelf: 'stretch' },
   container: {
     flexGrow: 1,
     width: '100%',

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TARGET_SIZE, RADIUS, SPACING, type ThemeColor } from '@/constants/theme';
+import {
+  MAX_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+  type ThemeColor,
+} from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 import { ThemedText } from './themed-text';
@@ -28,7 +34,12 @@ export function HeaderAction({
       {...touchableProps}
       style={[styles.action, style]}>
       <Icon name={icon} color={color} />
-      <ThemedText variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <ThemedText
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
         {label}
       </ThemedText>
     </Touchable>

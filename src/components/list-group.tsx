@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
+import { Separator } from './separator';
 import { ThemedText } from './themed-text';
 
 interface ListGroupProps {
@@ -33,7 +34,7 @@ export function ListGroup({ title, footer, children, style }: ListGroupProps): R
       <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}>
         {rows.map((row, index) => (
           <View key={row.key} style={styles.inset}>
-            {index > 0 && <View style={[styles.separator, { backgroundColor: colors.border }]} />}
+            {index > 0 && <Separator />}
             {row}
           </View>
         ))}
@@ -51,5 +52,4 @@ const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
   card: { borderRadius: RADIUS.card, borderWidth: StyleSheet.hairlineWidth, overflow: 'hidden' },
   inset: { paddingHorizontal: SPACING.md },
-  separator: { height: StyleSheet.hairlineWidth },
 });

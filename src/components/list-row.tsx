@@ -67,6 +67,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 12 },
   // Extends the pressed fill over the group's padding.
-  fullBleed: { marginHorizontal: -SPACING.md, paddingHorizontal: SPACING.md, outlineOffset: -3 },
+  fullBleed: { marginHorizontal: -SPACING.md, paddingHorizontal: SPACING.md, outlineOffset: -6 },
   value: { flexShrink: 0, maxWidth: '55%' },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
+import { Separator } from './separator';
 import { ThemedText } from './themed-text';
 import { Touchable } from './touchable';
 
@@ -26,28 +26,34 @@ interface MenuRowProps {
 }
 
 export function MenuRow({ item, hasSeparator, onPress }: MenuRowProps): ReactElement {
-  const { colors } = useTheme();
   const color = item.isDestructive ? 'dangerText' : 'text';
   const icon = item.isSelected ? 'check' : item.icon;
   return (
-    <Touchable
-      role="menuitem"
-      aria-current={item.isSelected}
-      accessibilityState={{ selected: item.isSelected }}
-      disabled={item.disabled}
-      onPress={onPress}
-      style={[styles.row, hasSeparator && styles.separator, { borderColor: colors.control }]}
-      highlightColor="surfacePressed">
-      <ThemedText color={color} numberOfLines={2} style={styles.label}>
-        {item.label}
-      </ThemedText>
-      {item.value ? (
-        <ThemedText variant="footnote" color="textSecondary" isTabular>
-          {item.value}
+    <>
+      {hasSeparator && <Separator style={styles.separator} />}
+      <Touchable
+        role="menuitem"
+        aria-current={item.isSelected}
+        accessibilityState={{ selected: item.isSelected }}
+        disabled={item.disabled}
+        onPress={onPress}
+        style={styles.row}
+        highlightColor="surfacePressed">
+        <ThemedText
+          color={color}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+          style={styles.label}>
+          {item.label}
         </ThemedText>
-      ) : null}
-      {icon && <Icon name={icon} size={18} color={color} />}
-    </Touchable>
+        {item.value ? (
+          <ThemedText variant="footnote" color="textSecondary" isTabular>
+            {item.value}
+          </ThemedText>
+        ) : null}
+        {icon && <Icon name={icon} size={18} color={color} />}
+      </Touchable>
+    </>
   );
 }
 
@@ -57,10 +63,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 12,
     paddingVertical: SPACING.sm,
-    outlineOffset: -3,
+    borderRadius: RADIUS.card - SPACING.xs,
+    outlineOffset: -2,
   },
-  separator: { borderTopWidth: StyleSheet.hairlineWidth },
+  separator: { marginHorizontal: 12, opacity: 0.5 },
   label: { flex: 1 },
 });

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MIN_TARGET_SIZE } from '@/constants/theme';
+import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { FloatingPanel } from './floating-panel';
@@ -35,6 +35,8 @@ export function Menu({ items, label = 'Menu', style, renderTrigger }: MenuProps)
   const [anchorView, setAnchorView] = useState<View | null>(null);
   const [anchor, setAnchor] = useState<MenuAnchor | null>(null);
   const [pendingItem, setPendingItem] = useState<MenuItem | null>(null);
+
+  const menuHeight = items.length * (MIN_TARGET_SIZE + 1) + 2 * SPACING.xs;
 
   function openMenu(): void {
     anchorView?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
@@ -67,9 +69,13 @@ export function Menu({ items, label = 'Menu', style, renderTrigger }: MenuProps)
           <FloatingPanel
             style={[
               { position: 'absolute' },
-              getMenuPosition(anchor, items.length * MIN_TARGET_SIZE, windowSize, insets),
+              getMenuPosition(anchor, menuHeight, windowSize, insets),
             ]}>
-            <ScrollView role="menu" aria-label={label} alwaysBounceVertical={false}>
+            <ScrollView
+              role="menu"
+              aria-label={label}
+              alwaysBounceVertical={false}
+              contentContainerStyle={{ padding: SPACING.xs }}>
               {items.map((item, index) => (
                 <MenuRow
                   key={index}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET_SIZE, RADIUS } from '@/constants/theme';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS } from '@/constants/theme';
 import { useAsyncPress } from '@/hooks/use-async-press';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -13,12 +13,15 @@ import { Touchable } from './touchable';
 interface PillProps extends Omit<ButtonProps, 'variant' | 'isCompact'> {
   /** When defined, the pill is a toggle button. */
   readonly isSelected?: boolean;
+  /** Marks the main action of a row of pills. */
+  readonly isPrimary?: boolean;
 }
 
 export function Pill({
   label,
   icon,
   isSelected,
+  isPrimary = false,
   isLoading = false,
   disabled,
   accessibilityLabel,
@@ -27,7 +30,8 @@ export function Pill({
 }: PillProps): ReactElement {
   const { colors } = useTheme();
   const { isBusy, handlePress } = useAsyncPress(onPress, isLoading);
-  const contentColor = isSelected ? 'onAccent' : 'text';
+  const isAccented = isPrimary || isSelected;
+  const contentColor = isAccented ? 'onAccent' : 'text';
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
@@ -38,7 +42,7 @@ export function Pill({
       disabled={disabled}
       onPress={handlePress}
       style={[styles.target, style]}>
-      <View style={[styles.pill, { backgroundColor: isSelected ? colors.accent : colors.control }]}>
+      <View style={[styles.pill, { backgroundColor: isAccented ? colors.accent : colors.control }]}>
         {isBusy ? (
           <ActivityIndicator aria-hidden size={16} color={colors[contentColor]} />
         ) : (
@@ -49,6 +53,7 @@ export function Pill({
           weight="medium"
           color={contentColor}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
           style={styles.label}>
           {label}
         </ThemedText>

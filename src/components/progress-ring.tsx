@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import {
@@ -44,7 +45,12 @@ export function ProgressRing({
           />
         </Svg>
       </View>
-      {children ?? <ThemedText variant="title1" isTabular>{`${percent}%`}</ThemedText>}
+      {children ?? (
+        <ThemedText
+          variant="title1"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+          isTabular>{`${percent}%`}</ThemedText>
+      )}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HEADER_HEIGHT, SPACING } from '@/constants/theme';
+import { HEADER_HEIGHT, MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useExitGuard } from '@/hooks/use-exit-guard';
 import { useKeyboardShortcuts } from '@/hooks/use-keyboard-shortcuts';
@@ -10,7 +10,7 @@ import { useNavigate } from '@/hooks/use-navigate';
 
 import { DiscardDialog, type UnsavedInput } from './discard-dialog';
 import { IconButton } from './icon-button';
-import { ThemedText } from './themed-text';
+import { MaxFontScaleContext, ThemedText } from './themed-text';
 
 interface ScreenHeaderProps {
   /** A string is the screen's heading. An element is rendered as given. */
@@ -55,16 +55,18 @@ export function ScreenHeader({
         variant="filled"
         onPress={requestDismissal}
       />
-      <View style={styles.title}>
-        {typeof title === 'string' ? (
-          <ThemedText role="heading" variant="headline" numberOfLines={2}>
-            {title}
-          </ThemedText>
-        ) : (
-          title
-        )}
-      </View>
-      <View style={styles.actions}>{children}</View>
+      <MaxFontScaleContext value={MAX_FONT_SCALE.bar}>
+        <View style={styles.title}>
+          {typeof title === 'string' ? (
+            <ThemedText role="heading" variant="headline" numberOfLines={2}>
+              {title}
+            </ThemedText>
+          ) : (
+            title
+          )}
+        </View>
+        <View style={styles.actions}>{children}</View>
+      </MaxFontScaleContext>
       {isDiscarding && unsavedInput && (
         <DiscardDialog
           unsavedInput={unsavedInput}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -10,7 +10,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
+import { useIsWide } from '@/hooks/use-is-wide';
 import { useTheme } from '@/hooks/use-theme';
+
+const SHORT_SCREEN_HEIGHT = 620;
 
 interface ScreenProps {
   readonly header?: ReactNode;
@@ -22,6 +25,8 @@ interface ScreenProps {
   readonly width?: keyof typeof MAX_CONTENT_WIDTH | 'full';
   /** False lets the content extend under the home indicator. */
   readonly hasBottomInset?: boolean;
+  /** In a wide window, keeps the footer near content that does not fill the height. */
+  readonly isShort?: boolean;
   readonly contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -32,10 +37,15 @@ export function Screen({
   isScrollable = false,
   width = 'column',
   hasBottomInset = true,
+  isShort = false,
   contentStyle,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = isScrollable && contentHeight > viewportHeight + 1;
   const columnStyle = [styles.column, width !== 'full' && { maxWidth: MAX_CONTENT_WIDTH[width] }];
   return (
     <View
@@ -49,18 +59,27 @@ export function Screen({
         paddingLeft: insets.left,
       }}>
       {/* Android draws edge to edge, so its window does not resize for the keyboard either. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, isShort && isWide && { maxHeight: SHORT_SCREEN_HEIGHT }]}>
         {header ? <View style={columnStyle}>{header}</View> : null}
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             contentContainerStyle={[columnStyle, styles.scrollContent, contentStyle]}>
             {children}
           </ScrollView>
         ) : (
           <View style={[columnStyle, styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer ? <View style={[columnStyle, styles.footer]}>{footer}</View> : null}
+        {footer ? (
+          <View
+            style={[columnStyle, styles.footer, isOverflowing && { borderColor: colors.border }]}>
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -70,5 +89,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
   scrollContent: { flexGrow: 1, gap: SPACING.md, padding: SPACING.md, paddingTop: SPACING.sm },
-  footer: { gap: SPACING.sm, padding: SPACING.md, paddingTop: 12 },
+  footer: {
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    paddingTop: 12,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: 'transparent',
+  },
 });

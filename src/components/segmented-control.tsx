@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { playHaptic } from '@/utils/haptics';
 
@@ -68,6 +68,7 @@ export function SegmentedControl<const Value extends string | number | null>({
               variant="subheadline"
               weight="medium"
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
               adjustsFontSizeToFit
               style={styles.label}>
               {option.label}

@@ -17,6 +17,8 @@ interface SliderProps {
   readonly step?: number;
   /** `scrubber` is a track in the text colour without a thumb. */
   readonly variant?: 'standard' | 'scrubber';
+  /** Draws the track as these colours in equal steps, without a fill. */
+  readonly trackColors?: readonly string[];
   readonly disabled?: boolean;
   readonly style?: StyleProp<ViewStyle>;
   /** Formats the value for screen readers. */
@@ -32,6 +34,7 @@ export function Slider({
   range,
   step,
   variant = 'standard',
+  trackColors,
   disabled = false,
   style,
   formatValue = String,
@@ -53,7 +56,15 @@ export function Slider({
   return (
     <View style={[styles.slider, disabled && { opacity: OPACITY.disabled }, style]}>
       <View style={[styles.track, { backgroundColor: colors.control }]}>
-        <View style={[styles.fill, { width: offset, backgroundColor: fillColor }]} />
+        {trackColors ? (
+          <View style={[styles.gradient, { borderColor: colors.border }]}>
+            {trackColors.map((backgroundColor, index) => (
+              <View key={index} style={{ flex: 1, backgroundColor }} />
+            ))}
+          </View>
+        ) : (
+          <View style={[styles.fill, { width: offset, backgroundColor: fillColor }]} />
+        )}
         {variant === 'standard' && (
           <View style={[styles.thumb, { left: offset, backgroundColor: colors.onAccent }]} />
         )}
@@ -80,6 +91,14 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.full,
   },
   fill: { height: '100%', borderRadius: RADIUS.full },
+  gradient: {
+    height: 16,
+    flexDirection: 'row',
+    marginHorizontal: -THUMB_SIZE / 2,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: RADIUS.full,
+    overflow: 'hidden',
+  },
   thumb: {
     position: 'absolute',
     width: THUMB_SIZE,

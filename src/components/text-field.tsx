@@ -1,14 +1,7 @@
-import { type ReactElement, type Ref, useId, useState } from 'react';
-import {
-  type StyleProp,
-  StyleSheet,
-  TextInput,
-  type TextInputProps,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useId, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { FONT_FAMILY, ThemedText } from './themed-text';
@@ -19,14 +12,15 @@ export interface TextFieldProps extends TextInputProps {
   /** Replaces `hint` below the field. */
   readonly error?: string | null;
   readonly hint?: string;
-  readonly containerStyle?: StyleProp<ViewStyle>;
+  /** An icon button at the trailing edge of the input. */
+  readonly accessory?: ReactNode;
 }
 
 export function TextField({
   label,
   error,
   hint,
-  containerStyle,
+  accessory,
   style,
   onFocus,
   onBlur,
@@ -38,33 +32,38 @@ export function TextField({
   const message = error || hint;
   const validBorderColor = isFocused ? colors.accent : colors.surface;
   return (
-    <View style={[styles.field, containerStyle]}>
+    <View style={styles.field}>
       <ThemedText aria-hidden variant="footnote" weight="semibold" color="textSecondary">
         {label}
       </ThemedText>
-      <TextInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        aria-describedby={message ? messageId : undefined}
-        accessibilityHint={message}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.accent}
-        {...inputProps}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          { color: colors.text, backgroundColor: colors.surface },
-          { borderColor: error ? colors.danger : validBorderColor },
-          style,
-        ]}
-      />
+      <View style={styles.inputRow}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={message ? messageId : undefined}
+          accessibilityHint={message}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.accent}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.body}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            { color: colors.text, backgroundColor: colors.surface },
+            { borderColor: error ? colors.danger : validBorderColor },
+            Boolean(accessory) && styles.inputWithAccessory,
+            style,
+          ]}
+        />
+        <View style={styles.accessory}>{accessory}</View>
+      </View>
       {message ? (
         <ThemedText
           id={messageId}
@@ -80,6 +79,9 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  inputRow: { justifyContent: 'center' },
+  inputWithAccessory: { paddingRight: MIN_TARGET_SIZE + SPACING.xs },
+  accessory: { position: 'absolute', right: SPACING.xs },
   input: {
     minHeight: 50,
     paddingHorizontal: 14,

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { type ThemeColor, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_FONT_SCALE, type ThemeColor, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 /** The system font. Phones use it when no family is set. */
@@ -11,7 +11,10 @@ export const FONT_FAMILY = Platform.select({
 
 const FONT_WEIGHTS = { regular: '400', medium: '500', semibold: '600', bold: '700' } as const;
 
-export interface ThemedTextProps extends TextProps {
+/** Limits the text scaling of a subtree. */
+export const MaxFontScaleContext = createContext<number>(MAX_FONT_SCALE.body);
+
+interface ThemedTextProps extends TextProps {
   readonly variant?: keyof typeof TYPOGRAPHY;
   readonly color?: ThemeColor;
   readonly weight?: keyof typeof FONT_WEIGHTS;
@@ -30,10 +33,14 @@ export function ThemedText({
   ...textProps
 }: ThemedTextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   const typography = TYPOGRAPHY[variant];
+  const isTitle = typography.fontSize > TYPOGRAPHY.body.fontSize;
   return (
     <Text
-      maxFontSizeMultiplier={typography.fontSize > TYPOGRAPHY.body.fontSize ? 1.5 : 2}
+      maxFontSizeMultiplier={
+        isTitle ? Math.min(maxFontScale, MAX_FONT_SCALE.control) : maxFontScale
+      }
       {...textProps}
       style={[
         typography,

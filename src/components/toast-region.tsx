@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { COLORS, HEADER_HEIGHT, RADIUS, SPACING } from '@/constants/theme';
+import { COLORS, HEADER_HEIGHT, MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { ColorSchemeContext } from '@/hooks/use-theme';
 import { useStores } from '@/stores/stores-context';
 
 import { Button } from './button';
 import { FloatingPanel } from './floating-panel';
-import { ThemedText } from './themed-text';
+import { MaxFontScaleContext, ThemedText } from './themed-text';
 
 interface ToastRegionProps {
   /** A dialog covers the root view, so it has a region of its own. */
@@ -45,12 +45,14 @@ export function ToastRegion({ dialogId }: ToastRegionProps): ReactElement {
       {toast && (
         <ColorSchemeContext value="dark">
           <FloatingPanel key={toast.id} style={styles.toast}>
-            <ThemedText variant="subheadline" weight="medium" style={styles.message}>
-              {toast.message}
-            </ThemedText>
-            {toast.action && (
-              <Button label={toast.action.label} variant="plain" isCompact onPress={runAction} />
-            )}
+            <MaxFontScaleContext value={MAX_FONT_SCALE.bar}>
+              <ThemedText variant="subheadline" weight="medium" style={styles.message}>
+                {toast.message}
+              </ThemedText>
+              {toast.action && (
+                <Button label={toast.action.label} variant="plain" isCompact onPress={runAction} />
+              )}
+            </MaxFontScaleContext>
           </FloatingPanel>
         </ColorSchemeContext>
       )}

@@ -87,9 +87,11 @@ export const TYPOGRAPHY = {
   caption: { fontSize: 11, lineHeight: 13, fontWeight: '600' },
 } as const;
 
+/** Limits of the system's text scaling. Bars cannot scroll, and controls share their row. */
+export const MAX_FONT_SCALE = { bar: 1.3, control: 1.5, body: 2 } as const;
+
 export const OPACITY = { pressed: 0.85, disabled: 0.35 } as const;
 export const FLOATING_SHADOW = '0 8px 28px rgba(0,0,0,0.2)';
 export const MIN_TARGET_SIZE = 44;
 export const HEADER_HEIGHT = 60;
 export const MAX_CONTENT_WIDTH = { narrow: 480, column: 640, wide: 1120 } as const;
-export const WIDE_LAYOUT_MIN_WIDTH = 820;

@@ -15,7 +15,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   storageBlocked: 'This browser window can’t store videos. Use a window that isn’t private.',
   shareRefused: 'Your browser won’t share this video. It may be too large, so download it instead.',
   encoderUnsupported: 'This device can’t make a video with these settings.',
-  encodingFailed: 'The video couldn’t be made. Try again, or choose a lower resolution.',
+  encodingFailed: 'The export stopped unexpectedly. Try again, or choose a lower resolution.',
   exportEmpty: 'There are no aligned photos to export.',
   exportOverLimit: 'Free videos have up to 10 photos. Choose 10 photos, or upgrade to Pro.',
   exportTooLong: 'A video can be up to 10 minutes long. Repeat it fewer times or speed it up.',

@@ -44,5 +44,5 @@ export function formatByteCount(byteCount: number): string {
     value /= 1000;
     unitIndex += 1;
   }
-  return `${Number(value.toFixed(value < 10 ? 1 : 0))} ${BYTE_UNITS[unitIndex]}`;
+  return `${Number(value.toFixed(value < 10 ? 1 : 0))}\u00A0${BYTE_UNITS[unitIndex]}`;
 }

@@ -1,10 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, Controller } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { TextField } from '@/components/text-field';
-import { MIN_TARGET_SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
 
 import { type FieldName, FIELDS, type FormValues } from './form-fields';
 
@@ -27,52 +25,41 @@ export function FormField({
 }: FormFieldProps): ReactElement {
   const { schema, invalidMessage, inputProps } = FIELDS[name];
   const [isRevealed, setIsRevealed] = useState(false);
-  const { fontScale } = useWindowDimensions();
   const isPassword = inputProps.secureTextEntry;
 
   return (
-    <View>
-      <Controller
-        control={control}
-        name={name}
-        rules={{ validate: (text) => schema.safeParse(text).success || invalidMessage }}
-        render={({ field, fieldState }) => (
-          <TextField
-            {...inputProps}
-            ref={field.ref}
-            value={field.value}
-            error={fieldState.error?.message ?? refusalMessage}
-            secureTextEntry={isPassword && !isRevealed}
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint={isLast ? 'go' : 'next'}
-            submitBehavior="submit"
-            onChangeText={(text) => {
-              field.onChange(text);
-              onEdit();
-            }}
-            onSubmitEditing={onSubmitEditing}
-            style={isPassword && styles.passwordInput}
-          />
-        )}
-      />
-      {isPassword && (
-        <IconButton
-          icon={isRevealed ? 'eyeOff' : 'eye'}
-          label={isRevealed ? 'Hide password' : 'Show password'}
-          color="textSecondary"
-          onPress={() => setIsRevealed(!isRevealed)}
-          style={[
-            styles.revealButton,
-            { top: TYPOGRAPHY.footnote.lineHeight * Math.min(fontScale, 2) },
-          ]}
+    <Controller
+      control={control}
+      name={name}
+      rules={{ validate: (text) => schema.safeParse(text).success || invalidMessage }}
+      render={({ field, fieldState }) => (
+        <TextField
+          {...inputProps}
+          ref={field.ref}
+          value={field.value}
+          error={fieldState.error?.message ?? refusalMessage}
+          secureTextEntry={isPassword && !isRevealed}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint={isLast ? 'go' : 'next'}
+          submitBehavior="submit"
+          onChangeText={(text) => {
+            field.onChange(text);
+            onEdit();
+          }}
+          onSubmitEditing={onSubmitEditing}
+          accessory={
+            isPassword && (
+              <IconButton
+                icon={isRevealed ? 'eyeOff' : 'eye'}
+                label={isRevealed ? 'Hide password' : 'Show password'}
+                color="textSecondary"
+                onPress={() => setIsRevealed(!isRevealed)}
+              />
+            )
+          }
         />
       )}
-    </View>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  passwordInput: { paddingRight: MIN_TARGET_SIZE + SPACING.xs },
-  revealButton: { position: 'absolute', right: SPACING.xs, marginTop: 9 },
-});

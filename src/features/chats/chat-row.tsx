@@ -6,7 +6,7 @@ import { Avatar } from '@/components/avatar';
 import { Icon } from '@/components/icon';
 import { ThemedText } from '@/components/themed-text';
 import { Touchable } from '@/components/touchable';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { type Chat, getActivityTime, hasBlocked } from '@/core/chat/records';
 import { useTheme } from '@/hooks/use-theme';
 import { useStores } from '@/stores/stores-context';
@@ -52,29 +52,40 @@ export function ChatRow({
       highlightColor="surfacePressed">
       <Avatar name={chat.title} size={48} />
       <View style={cardStyles.body}>
-        <ThemedText variant="headline" numberOfLines={1}>
-          {chat.title}
-        </ThemedText>
-        <ThemedText variant="subheadline" color="textSecondary" numberOfLines={1}>
-          {memberList}
-        </ThemedText>
-      </View>
-      {isSendTarget ? (
-        <Icon name="send" color="accentText" />
-      ) : (
-        <View style={styles.status}>
-          <ThemedText variant="footnote" color={isUnread ? 'accentText' : 'textSecondary'}>
-            {formatRelativeDate(getActivityTime(chat))}
+        <View style={styles.line}>
+          <ThemedText variant="headline" numberOfLines={1} style={styles.label}>
+            {chat.title}
           </ThemedText>
-          <View style={[styles.unreadBadge, isUnread && { backgroundColor: colors.accentText }]} />
+          {isUnread && (
+            <View style={[styles.unreadBadge, { backgroundColor: colors.accentText }]} />
+          )}
         </View>
-      )}
+        <View style={styles.line}>
+          <ThemedText
+            variant="subheadline"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.label}>
+            {memberList}
+          </ThemedText>
+          {!isSendTarget && (
+            <ThemedText
+              variant="footnote"
+              color={isUnread ? 'accentText' : 'textSecondary'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
+              {formatRelativeDate(getActivityTime(chat))}
+            </ThemedText>
+          )}
+        </View>
+      </View>
+      {isSendTarget && <Icon name="send" color="accentText" />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { padding: 12, paddingRight: SPACING.md },
-  status: { alignItems: 'flex-end', gap: SPACING.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flex: 1 },
   unreadBadge: { width: 10, height: 10, borderRadius: RADIUS.full },
 });

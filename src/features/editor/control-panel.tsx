@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { clampNumber } from '@/core/math';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useTheme } from '@/hooks/use-theme';
 
+import { ShortcutList } from './shortcut-list';
 import { FrameTab, type FrameTabProps } from './tabs/frame-tab';
 import { MotionTab } from './tabs/motion-tab';
 import { SignatureTab } from './tabs/signature-tab';
@@ -39,6 +40,7 @@ export function ControlPanel({
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
   const { Content, label } = TABS[tabName];
   // Equal for all tabs, so that the preview keeps its size.
   const contentHeight = clampNumber((height - insets.top - insets.bottom) * 0.42 - 120, 118, 232);
@@ -75,21 +77,23 @@ export function ControlPanel({
       {isWide && tabBar}
       <ScrollView
         key={children ? 'photo' : tabName}
+        ref={scrollViewRef}
         role="tabpanel"
         aria-label={children ? 'Selected photo' : label}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
+        onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
         style={!isWide && { height: contentHeight, flexGrow: 0 }}
         contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
         {children ?? <Content {...tabProps} />}
       </ScrollView>
-      {!isWide && tabBar}
+      {isWide ? <ShortcutList /> : tabBar}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sidePanel: { width: 380, borderRadius: RADIUS.card },
+  sidePanel: { width: '48%', maxWidth: 380, borderRadius: RADIUS.card },
   bottomPanel: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   content: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   wideContent: { gap: SPACING.sm, paddingVertical: SPACING.md },

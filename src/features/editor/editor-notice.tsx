@@ -20,7 +20,7 @@ export function EditorNotice(props: EditorProps): ReactElement {
     return (
       <Banner
         tone="error"
-        message="Storage is full, so your latest changes aren’t saved. Delete a project or free up space."
+        message="Free up some space: your latest changes aren’t saved."
         action={{ label: 'Retry', onPress: () => projects.getState().flushSaves() }}
         style={styles.notice}
       />

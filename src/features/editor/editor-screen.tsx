@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProjectGate } from '@/components/project-gate';
 import { Screen } from '@/components/screen';
-import { SPACING } from '@/constants/theme';
+import { MaxFontScaleContext } from '@/components/themed-text';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { getPreviewPhotos } from '@/core/project/photos';
 import type { Project } from '@/core/project/schema';
 import { type AvailabilityMap, useAssetAvailability } from '@/hooks/use-asset-availability';
@@ -59,39 +60,41 @@ function Editor({ project }: { readonly project: Project }): ReactElement {
       hasBottomInset={isWide}
       header={<EditorHeader {...editorProps} />}
       contentStyle={isWide && styles.wideContent}>
-      <View style={styles.previewColumn}>
-        <EditorNotice {...editorProps} />
-        <PreviewStage
-          {...editorProps}
-          tabName={selectedPhoto ? null : tabName}
-          areSafeAreasVisible={areSafeAreasVisible}
-          excludedPhoto={
-            selectedPhoto && !photos.includes(selectedPhoto) ? selectedPhoto : undefined
-          }
-        />
-        <PlaybackBar {...editorProps} onPlay={() => selectPhoto(null)} />
-        <Filmstrip
-          {...editorProps}
-          availability={availability}
-          selectedPhotoId={selectedPhoto?.id}
-          onSelect={selectPhoto}
-        />
-      </View>
-      <ControlPanel
-        {...editorProps}
-        tabName={tabName}
-        areSafeAreasVisible={areSafeAreasVisible}
-        onSafeAreasChange={setAreSafeAreasVisible}
-        onTabChange={selectTab}>
-        {selectedPhoto && (
-          <PhotoActions
+      <MaxFontScaleContext value={MAX_FONT_SCALE.bar}>
+        <View style={styles.previewColumn}>
+          <EditorNotice {...editorProps} />
+          <PreviewStage
             {...editorProps}
-            photo={selectedPhoto}
-            availability={availability}
-            onClose={() => selectPhoto(null)}
+            tabName={selectedPhoto ? null : tabName}
+            areSafeAreasVisible={areSafeAreasVisible}
+            excludedPhoto={
+              selectedPhoto && !photos.includes(selectedPhoto) ? selectedPhoto : undefined
+            }
           />
-        )}
-      </ControlPanel>
+          <PlaybackBar {...editorProps} onPlay={() => selectPhoto(null)} />
+          <Filmstrip
+            {...editorProps}
+            availability={availability}
+            selectedPhotoId={selectedPhoto?.id}
+            onSelect={selectPhoto}
+          />
+        </View>
+        <ControlPanel
+          {...editorProps}
+          tabName={tabName}
+          areSafeAreasVisible={areSafeAreasVisible}
+          onSafeAreasChange={setAreSafeAreasVisible}
+          onTabChange={selectTab}>
+          {selectedPhoto && (
+            <PhotoActions
+              {...editorProps}
+              photo={selectedPhoto}
+              availability={availability}
+              onClose={() => selectPhoto(null)}
+            />
+          )}
+        </ControlPanel>
+      </MaxFontScaleContext>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -8,13 +8,14 @@ import { ThemedText } from '@/components/themed-text';
 import { Touchable } from '@/components/touchable';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { countPhotosByStatus } from '@/core/project/photos';
-import { useIsCompact } from '@/hooks/use-is-compact';
 import { useNavigate } from '@/hooks/use-navigate';
 import { formatPreciseDuration } from '@/utils/format';
 
 import type { EditorProps } from './editor-props';
 
 const TIME_STEP_MS = 50;
+/** A narrower bar has no room for both the duration and Review. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface ScrubberProps extends Pick<EditorProps, 'preview'> {
   readonly isDurationVisible: boolean;
@@ -60,7 +61,7 @@ export function PlaybackBar({
   onPlay,
 }: EditorProps & { onPlay(): void }): ReactElement {
   const { push } = useNavigate();
-  const isCompact = useIsCompact('width');
+  const [isCompact, setIsCompact] = useState(false);
   const isPlaying = useStore(preview, (state) => state.isPlaying);
   const counts = countPhotosByStatus(project.photos);
   const reviewCount = counts.needsReview + counts.failed;
@@ -76,7 +77,9 @@ export function PlaybackBar({
   }
 
   return (
-    <View style={styles.bar}>
+    <View
+      style={styles.bar}
+      onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.width < MIN_REGULAR_WIDTH)}>
       <IconButton
         icon={isPlaying ? 'pause' : 'play'}
         label={isPlaying ? 'Pause' : 'Play'}

@@ -29,7 +29,7 @@ function describeRefusal({ summary, isSupported }: ExportNoticesProps): string |
   if (!isSupported()) return 'This device can’t make a video with these settings. Try lower ones.';
   switch (refusal) {
     case 'exportOverLimit':
-      return `Free videos have up to ${FREE_PHOTO_LIMIT} photos, and this one has ${formatCount(photos.length, 'photo')}.`;
+      return `Free videos have up to ${FREE_PHOTO_LIMIT} photos, and this one has ${photos.length.toLocaleString('en-US')}.`;
     case 'exportTooLong':
       return `This video is ${formatDuration(durationMs)} long, and the limit is 10 minutes. Use fewer repeats or faster timing.`;
     case 'exportEmpty':

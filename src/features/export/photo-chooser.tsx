@@ -90,6 +90,7 @@ export function PhotoChooser({ project, photos, onClose }: PhotoChooserProps): R
             subjectType={project.subjectType}
             label={`Photo ${index + 1}`}
             isSelected={selectedIds.includes(photo.id)}
+            isDimmed={selectedIds.length === FREE_PHOTO_LIMIT && !selectedIds.includes(photo.id)}
             onToggle={() => togglePhoto(photo.id)}
           />
         )}

@@ -48,8 +48,8 @@ export function VideoResult({ job, header }: VideoResultProps): ReactElement {
         {`${describeFormat(job)} · ${describeFile(job)}`}
       </ThemedText>
       <View style={styles.actions}>
-        {actions.map((action) => (
-          <Pill key={action.label} {...action} />
+        {actions.map((action, index) => (
+          <Pill key={action.label} {...action} isPrimary={index === 0} />
         ))}
       </View>
       <Banner

@@ -9,6 +9,7 @@ import { ThemedText } from '@/components/themed-text';
 import { Touchable } from '@/components/touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { ExportJob } from '@/core/export/job';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useTheme } from '@/hooks/use-theme';
 import { formatRelativeDate } from '@/utils/format';
 
@@ -23,6 +24,7 @@ interface VideoRowProps {
 
 export function VideoRow({ job, onPlay, onDelete }: VideoRowProps): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompact('width');
   const actions = useVideoActions(job);
   const date = formatRelativeDate(job.createdAt);
   const details = `${describeFormat(job)} · ${describeFile(job)}`;
@@ -42,8 +44,8 @@ export function VideoRow({ job, onPlay, onDelete }: VideoRowProps): ReactElement
         </View>
         <View style={styles.labels}>
           <ThemedText variant="headline">{date}</ThemedText>
-          <ThemedText variant="subheadline" color="textSecondary">
-            {details}
+          <ThemedText variant={isCompact ? 'footnote' : 'subheadline'} color="textSecondary">
+            {isCompact ? `${describeFormat(job)}\n${describeFile(job)}` : details}
           </ThemedText>
         </View>
       </Touchable>

@@ -43,6 +43,7 @@ export function ScopeView({ project, scope, onChange, onSearch }: ScopeViewProps
   return (
     <Screen
       isScrollable
+      isShort
       header={header}
       footer={<Button label="Search" icon="search" onPress={onSearch} />}>
       <View style={styles.examples}>

@@ -27,6 +27,8 @@ export function ListenLayout({
   return (
     <Screen
       isScrollable
+      isShort
+      width="narrow"
       header={<ScreenHeader title="Listen" onDismiss={onClose} />}
       footer={footer}>
       <View role={announcement ? 'alert' : undefined} style={styles.content}>

@@ -46,7 +46,12 @@ export function ResultView({ result, onApply, onRetry, onClose }: ResultViewProp
       }>
       <BeatDot bpm={bpm} beatTimeMs={result.beatTimeMs} />
       <View>
-        <ThemedText variant="largeTitle" align="center" isTabular style={styles.bpm}>
+        <ThemedText
+          variant="largeTitle"
+          align="center"
+          isTabular
+          allowFontScaling={false}
+          style={styles.bpm}>
           {bpm}
           <ThemedText variant="title3" color="textSecondary">
             {' BPM'}

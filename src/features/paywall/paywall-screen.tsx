@@ -71,7 +71,11 @@ export function PaywallScreen(): ReactElement {
           )}
         </ScreenHeader>
       }
-      footer={<PurchaseFooter plan={selectedPlan} transaction={transaction} />}>
+      footer={
+        (selectedPlan || transaction.failure) && (
+          <PurchaseFooter plan={selectedPlan} transaction={transaction} />
+        )
+      }>
       <PaywallIntroduction
         subtitle={tier === 'pro' ? 'Everything is unlocked.' : describeReason(reason, hasTrial)}
       />

@@ -45,16 +45,18 @@ export function PlanList({ plans, selectedId, onSelect }: PlanListProps): ReactE
               color={isSelected ? 'accentText' : 'textSecondary'}
             />
             <View style={styles.labels}>
-              <ThemedText variant="headline">{PERIOD_TITLES[period]}</ThemedText>
+              <View style={styles.titleRow}>
+                <ThemedText variant="headline">{PERIOD_TITLES[period]}</ThemedText>
+                {period === 'year' && savingPercent !== null && (
+                  <View style={[styles.badge, { backgroundColor: colors.accent }]}>
+                    <ThemedText variant="footnote" weight="semibold" color="onAccent">
+                      {`Save ${savingPercent}%`}
+                    </ThemedText>
+                  </View>
+                )}
+              </View>
               <ThemedText variant="subheadline">{`${priceText} a ${period}`}</ThemedText>
             </View>
-            {period === 'year' && savingPercent !== null && (
-              <View style={[styles.badge, { backgroundColor: colors.accent }]}>
-                <ThemedText variant="footnote" weight="semibold" color="onAccent">
-                  {`Save ${savingPercent}%`}
-                </ThemedText>
-              </View>
-            )}
           </Touchable>
         );
       })}
@@ -75,5 +77,6 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   labels: { flex: 1 },
-  badge: { paddingHorizontal: 10, paddingVertical: SPACING.xs, borderRadius: RADIUS.full },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  badge: { paddingHorizontal: SPACING.sm, paddingVertical: 1, borderRadius: RADIUS.full },
 });

@@ -9,13 +9,10 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/empty-state';
-import { RADIUS, SPACING } from '@/constants/theme';
 import { useShowToast } from '@/hooks/use-show-toast';
-import { useTheme } from '@/hooks/use-theme';
 
+import { DropOverlay } from './drop-overlay';
 import type { FileReceiverProps } from './file-receiver-props';
 
 const DRAG_EVENT_TYPES = ['dragover', 'dragleave', 'drop'] as const;
@@ -30,7 +27,6 @@ function assignRelativePath(file: FileWithPath): File {
 
 /** Receives files from the browser's choosers and from a drop anywhere on the window. */
 export function FileReceiver({ ref, onFiles }: FileReceiverProps): ReactElement {
-  const { colors } = useTheme();
   const showToast = useShowToast();
   const isFocused = useIsFocused();
   const fileInputRef = useRef<HTMLInputElement>(null);
@@ -96,32 +92,7 @@ export function FileReceiver({ ref, onFiles }: FileReceiverProps): ReactElement 
         hidden
         onChange={handleChange}
       />
-      {isDragging && (
-        <View
-          style={[
-            styles.overlay,
-            { backgroundColor: colors.accentTint, borderColor: colors.accent },
-          ]}>
-          <EmptyState
-            icon="addPhoto"
-            title="Drop photos or folders"
-            message="They stay on this device."
-          />
-        </View>
-      )}
+      {isDragging && <DropOverlay />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    inset: 0,
-    marginHorizontal: SPACING.xxs,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderRadius: RADIUS.card,
-    opacity: 0.96,
-    pointerEvents: 'none',
-  },
-});

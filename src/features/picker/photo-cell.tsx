@@ -5,7 +5,7 @@ import { Icon } from '@/components/icon';
 import { PhotoThumbnail } from '@/components/photo-thumbnail';
 import { ThemedText } from '@/components/themed-text';
 import { Touchable } from '@/components/touchable';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import type { LibraryAsset } from '@/services/photo-library';
 import { formatDate } from '@/utils/format';
@@ -82,7 +82,12 @@ export function PhotoCell({
           ]}>
           {isInProject && <Icon name="check" size={14} color="onMedia" />}
           {isSelected && (
-            <ThemedText variant="footnote" weight="semibold" color="onAccent" isTabular>
+            <ThemedText
+              variant="footnote"
+              weight="semibold"
+              color="onAccent"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+              isTabular>
               {selectionNumber}
             </ThemedText>
           )}

@@ -55,9 +55,11 @@ export function usePhotoImport(onImport: (assets: readonly LibraryAsset[]) => vo
         if (controllerRef.current !== controller) return;
         if (result.failures.length > 0) setFailedResult(result);
         if (result.assets.length === 0) return;
-        showToast(
-          `Added ${formatCount(new Set(result.assets.map(({ id }) => id)).size, 'photo')}.`,
-        );
+        // The failure dialog states the count itself.
+        if (result.failures.length === 0)
+          showToast(
+            `Added ${formatCount(new Set(result.assets.map(({ id }) => id)).size, 'photo')}.`,
+          );
         onImport(result.assets);
       })
       .catch((error: unknown) => showToast(describeError(error)))

@@ -97,7 +97,13 @@ export function usePhotoSelection(project: Project | null): PhotoSelection {
       // One photo more than the limit shows whether the album exceeds it.
       return photoLibrary
         .listAssets({ albumId, order: 'oldestFirst', offset: 0, limit: limit + 1 })
-        .then(selectAssets, (error: unknown) => showToast(describeError(error)));
+        .then((albumAssets) => {
+          selectAssets(albumAssets);
+          // Only the oldest photos fit, and they must be in view.
+          if (albumAssets.length > limit)
+            selection.getState().updateSelection({ order: 'oldestFirst' });
+        })
+        .catch((error: unknown) => showToast(describeError(error)));
     },
     clearAssets: () => setAssets([]),
   };

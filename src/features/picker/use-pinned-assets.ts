@@ -6,7 +6,7 @@ import { mergeAssets, sortOldestFirst } from './selection-edits';
 import { useAssetDeletion } from './use-asset-deletion';
 
 interface PinnedAssets {
-  /** The latest import first, and within one import the newest photo first. */
+  /** The latest import first, each in the order in which its photos are numbered. */
   readonly pinnedAssets: readonly LibraryAsset[];
   readonly importCount: number;
   pinAssets(assets: readonly LibraryAsset[]): void;
@@ -25,9 +25,7 @@ export function usePinnedAssets(): PinnedAssets {
     pinnedAssets,
     importCount,
     pinAssets(assets) {
-      setPinnedAssets((current) =>
-        mergeAssets([], [...sortOldestFirst(assets).reverse(), ...current]),
-      );
+      setPinnedAssets((current) => mergeAssets([], [...sortOldestFirst(assets), ...current]));
       setImportCount((count) => count + 1);
     },
   };

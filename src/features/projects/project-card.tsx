@@ -77,7 +77,11 @@ export function ProjectCard({
       )}>
       <Touchable
         onPress={() => !isSwipingRef.current && onOpen()}
-        style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}
+        style={[
+          styles.card,
+          isCompact && styles.compactCard,
+          { backgroundColor: colors.surface, borderColor: colors.border },
+        ]}
         highlightColor="surfacePressed">
         <View style={[styles.cover, { backgroundColor: colors.control }]}>
           <Icon
@@ -137,6 +141,7 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     outlineOffset: -2,
   },
+  compactCard: { gap: 10, paddingRight: 36 },
   cover: {
     width: 44,
     height: 60,

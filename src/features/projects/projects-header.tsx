@@ -19,6 +19,7 @@ export function ProjectsHeader(): ReactElement {
         variant={isCompact ? 'title1' : 'largeTitle'}
         numberOfLines={1}
         adjustsFontSizeToFit
+        allowFontScaling={false}
         style={styles.title}>
         Beatlock
       </ThemedText>

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { ConfirmDialog } from '@/components/confirm-dialog';
@@ -100,14 +100,12 @@ export function PhotoReview({
     />
   );
   const placeholder = error ? (
-    <ScrollView contentContainerStyle={styles.message}>
-      <EmptyState
-        icon="missingPhoto"
-        title="Can’t open this photo"
-        message={describeError(error)}
-        action={{ label: 'Retry', variant: 'secondary', onPress: retryLoading }}
-      />
-    </ScrollView>
+    <EmptyState
+      icon="missingPhoto"
+      title="Can’t open this photo"
+      message={describeError(error)}
+      action={{ label: 'Retry', variant: 'secondary', onPress: retryLoading }}
+    />
   ) : (
     <LoadingState />
   );
@@ -187,6 +185,5 @@ const styles = StyleSheet.create({
   banner: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
   // With `hidden`, a browser would scroll the stage to a marker outside it that takes the focus.
   stage: { flex: 1, overflow: Platform.OS === 'web' ? ('clip' as 'hidden') : 'hidden' },
-  message: { flexGrow: 1 },
   controls: { width: '100%', maxWidth: MAX_CONTENT_WIDTH.column, alignSelf: 'center' },
 });

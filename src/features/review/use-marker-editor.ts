@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStores } from '@/stores/stores-context';
 
 import { createDraft, type MarkerDraft } from './marker-draft';
-import type { ViewContext } from './viewport';
+import { recenterView, type ViewContext } from './viewport';
 
 export interface MarkerEditor {
   readonly context: ViewContext;
@@ -15,14 +15,20 @@ export interface MarkerEditor {
 /** The markers follow the stored photo until the user touches one of them. */
 export function useMarkerEditor(projectId: string, context: ViewContext): MarkerEditor {
   const { recognition } = useStores();
-  const { photo } = context;
+  const { photo, stageSize } = context;
   const [editedDraft, setEditedDraft] = useState<MarkerDraft | null>(null);
   const [sourcePhoto, setSourcePhoto] = useState(photo);
+  const [viewSize, setViewSize] = useState(stageSize);
   const isEditing = Boolean(editedDraft?.isModified || editedDraft?.grabOffset);
 
   if (photo.id !== sourcePhoto.id || (photo.anchors !== sourcePhoto.anchors && !isEditing)) {
     setSourcePhoto(photo);
     setEditedDraft(null);
+  } else if (viewSize.width !== stageSize.width || viewSize.height !== stageSize.height) {
+    setViewSize(stageSize);
+    setEditedDraft(
+      (current) => current && { ...current, view: recenterView(current.view, viewSize, stageSize) },
+    );
   }
 
   useEffect(

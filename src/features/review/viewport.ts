@@ -96,3 +96,13 @@ export function zoomView(view: Matrix, factor: number, focus: Point, context: Vi
   const limitedFactor = limitViewWidth(getViewWidth(view) * factor, context) / getViewWidth(view);
   return panView(transformView(view, limitedFactor, focus, focus), [0, 0], context);
 }
+
+/** Keeps the same point of the photo in the centre of a resized stage. */
+export function recenterView(view: Matrix, previousSize: Size, size: Size): Matrix {
+  return transformView(
+    view,
+    1,
+    [previousSize.width / 2, previousSize.height / 2],
+    [size.width / 2, size.height / 2],
+  );
+}

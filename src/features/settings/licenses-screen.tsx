@@ -9,6 +9,7 @@ import { ListRow } from '@/components/list-row';
 import { LoadingState } from '@/components/loading-state';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { Separator } from '@/components/separator';
 import { ThemedText } from '@/components/themed-text';
 import { SPACING } from '@/constants/theme';
 import { useAsyncValue } from '@/hooks/use-async-value';
@@ -42,6 +43,7 @@ export function LicensesScreen(): ReactElement {
                 accessory="chevronRight"
                 onPress={() => setOpenNotice(item)}
               />
+              <Separator />
             </View>
           )}
         />

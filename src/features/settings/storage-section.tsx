@@ -1,10 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
+import { SPACING } from '@/constants/theme';
 import { useAsyncValue } from '@/hooks/use-async-value';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useShowToast } from '@/hooks/use-show-toast';
@@ -80,7 +82,9 @@ export function StorageSection(): ReactElement {
               key={category.id}
               label={category.label}
               value={byteCounts && formatByteCount(byteCounts[category.id])}
-              accessory={isEmpty ? undefined : 'trash'}
+
+              // The spacer keeps the values in one column.
+              accessory={isEmpty ? <View style={{ width: SPACING.md }} /> : 'trash'}
               onPress={isEmpty ? undefined : () => setCategoryToDelete(category)}
             />
           );

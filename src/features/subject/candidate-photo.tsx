@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { GlassContainer } from '@/components/glass-container';
 import { Icon } from '@/components/icon';
 import { LoadingState } from '@/components/loading-state';
 import { ThemedText } from '@/components/themed-text';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { COLORS, RADIUS, SPACING } from '@/constants/theme';
 import { fitRect } from '@/core/geometry/size';
 import type { Size } from '@/core/geometry/types';
 import { createImageScene } from '@/core/scene/image-scene';
@@ -56,6 +57,11 @@ export function CandidatePhoto({ assetId, draft }: CandidatePhotoProps): ReactEl
               size={{ width, height }}
             />
           </View>
+          {draft.search.isSearching && (
+            <GlassContainer style={styles.spinner}>
+              <ActivityIndicator aria-hidden color={COLORS.dark.onMedia} />
+            </GlassContainer>
+          )}
           {draft.candidates.map((candidate, index) => (
             <CandidateTarget
               key={index}
@@ -79,6 +85,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
+  },
+  spinner: {
+    position: 'absolute',
+    right: SPACING.sm,
+    bottom: SPACING.sm,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.full,
   },
   photo: { borderRadius: RADIUS.card, borderCurve: 'continuous', overflow: 'hidden' },
 });

@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   cell: { flex: 1 },
   doneButton: { marginRight: -SPACING.md },
-  actions: { marginVertical: SPACING.sm, marginHorizontal: -SPACING.sm },
+  actions: { marginHorizontal: -SPACING.sm },
 });

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { FormDialog } from '@/components/form-dialog';
 import { Slider } from '@/components/slider';
-import { THUMB_SIZE } from '@/components/slider-scale';
 import { TextField } from '@/components/text-field';
 import { ThemedText } from '@/components/themed-text';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 const CHANNELS = [
@@ -15,7 +14,7 @@ const CHANNELS = [
   { name: 's', label: 'Saturation', max: 100 },
   { name: 'l', label: 'Lightness', max: 100 },
 ] as const;
-const GRADIENT_FRACTIONS = Array.from({ length: 32 }, (_, index) => index / 31);
+const GRADIENT_FRACTIONS = Array.from({ length: 64 }, (_, index) => index / 63);
 const VIVID_COLOR = { s: 85, l: 55 };
 
 interface ColorDialogProps {
@@ -76,26 +75,18 @@ export function ColorDialog({ initialColor, onSelect, onClose }: ColorDialogProp
             <ThemedText aria-hidden variant="footnote" weight="semibold" color="textSecondary">
               {label}
             </ThemedText>
-            <View style={styles.gradient}>
-              {GRADIENT_FRACTIONS.map((fraction) => (
-                <View
-                  key={fraction}
-                  style={{
-                    flex: 1,
-                    backgroundColor: colord({
-                      ...channels,
-                      ...(name === 'h' && VIVID_COLOR),
-                      [name]: fraction * max,
-                    }).toHex(),
-                  }}
-                />
-              ))}
-            </View>
             <Slider
               label={label}
               value={channels[name]}
               range={{ min: 0, max }}
               step={1}
+              trackColors={GRADIENT_FRACTIONS.map((fraction) =>
+                colord({
+                  ...channels,
+                  ...(name === 'h' && VIVID_COLOR),
+                  [name]: fraction * max,
+                }).toHex(),
+              )}
               onChange={(value) => updateChannel(name, value)}
             />
           </View>
@@ -117,13 +108,4 @@ export function ColorDialog({ initialColor, onSelect, onClose }: ColorDialogProp
 
 const styles = StyleSheet.create({
   sample: { height: 56, borderWidth: 1, borderRadius: RADIUS.button },
-  gradient: {
-    height: SPACING.sm,
-    flexDirection: 'row',
-    marginHorizontal: THUMB_SIZE / 2,
-    marginTop: SPACING.xs,
-    marginBottom: -SPACING.sm,
-    borderRadius: RADIUS.full,
-    overflow: 'hidden',
-  },
 });

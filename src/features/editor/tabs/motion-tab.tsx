@@ -29,9 +29,6 @@ export function MotionTab({ project, editor }: EditorProps): ReactElement {
           />
         )}
       </ControlRow>
-      <ControlHint>
-        The subject travels along it, one dot for each photo, and starts again with every repeat.
-      </ControlHint>
       <ControlRow label="Or use">
         {PRESETS.map(({ preset, label }) => (
           <Pill
@@ -41,6 +38,9 @@ export function MotionTab({ project, editor }: EditorProps): ReactElement {
           />
         ))}
       </ControlRow>
+      <ControlHint>
+        The subject travels along it, one dot for each photo, and starts again with every repeat.
+      </ControlHint>
     </>
   );
 }

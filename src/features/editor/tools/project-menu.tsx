@@ -29,7 +29,6 @@ export function ProjectMenu({
     <Menu
       label="Project"
       items={[
-        ...(isCompact ? [redoItem] : []),
         {
           label: 'Add photos',
           icon: 'addPhoto',
@@ -47,6 +46,7 @@ export function ProjectMenu({
           onPress: () => push(`/project/${project.id}/videos`),
         },
         { label: 'Rename', icon: 'edit', onPress: onRename },
+        ...(isCompact ? [redoItem] : []),
       ]}
       renderTrigger={(openMenu) => <HeaderAction icon="more" label="More" onPress={openMenu} />}
     />
