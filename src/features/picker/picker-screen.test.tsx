@@ -88,7 +88,9 @@ test('a range and Select all number oldest first up to the limit, across pages a
   await pressControl('Select all');
   const expectedIds = [497, 498, 499, 0, 1, 2, 3, 4, 5, 6].map((index) => `asset-${index}`);
   expect(getSelectedIds(app)).toEqual(expectedIds);
-  await pressCell(4);
+  // The grid now starts with the oldest photos, which are the selected ones.
+  expect(await findCell(1)).toHaveAccessibleName(/number 4$/);
+  await pressCell(8);
   expect(screen.getByText('Free projects hold 10 photos')).toBeOnTheScreen();
   expect(
     getSelectedIds(await createTestApp({ keyValueStore: app.services.keyValueStore })),
