@@ -2,7 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, type ModalProps, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useBrowserBack } from '@/hooks/use-browser-back';
+
+import { MaxFontScaleContext } from './themed-text';
 
 interface ModalLayerProps extends Pick<ModalProps, 'visible' | 'onShow' | 'onDismiss'> {
   /** The accessible name. */
@@ -44,7 +47,8 @@ export function ModalLayer({
           }}
           style={[StyleSheet.absoluteFill, { backgroundColor: backdropColor }]}
         />
-        {children}
+        {/* A modal scrolls, so the limit of the bar that opened it does not apply. */}
+        <MaxFontScaleContext value={MAX_FONT_SCALE.body}>{children}</MaxFontScaleContext>
       </GestureHandlerRootView>
     </Modal>
   );
