@@ -6,6 +6,9 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { FONT_FAMILY, ThemedText } from './themed-text';
 
+/** Above the limit of every field, so that a field can still explain its own. */
+const DEFAULT_MAX_LENGTH = 500;
+
 export interface TextFieldProps extends TextInputProps {
   readonly ref?: Ref<TextInput>;
   readonly label: string;
@@ -45,7 +48,8 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           maxFontSizeMultiplier={MAX_FONT_SCALE.body}
-          {...inputProps}
+          maxLength={DEFAULT_MAX_LENGTH}
+        {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

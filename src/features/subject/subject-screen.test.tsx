@@ -79,6 +79,7 @@ test('checks a word as it is typed, and suggests each word of the photo once', a
   await pressControl('Text', 'radio');
   const typeWord = (text: string) =>
     fireEventAsync.changeText(screen.getByLabelText('Word or brand name'), text);
+  expect(screen.getByLabelText('Word or brand name')).toHaveProp('maxLength', 500);
   await typeWord('a'.repeat(41));
   expect(screen.getByText('Use 40 characters or fewer.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Continue')).toBeDisabled();
