@@ -49,7 +49,7 @@ export function TextField({
           cursorColor={colors.accent}
           maxFontSizeMultiplier={MAX_FONT_SCALE.body}
           maxLength={DEFAULT_MAX_LENGTH}
-        {...inputProps}
+          {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
