@@ -9,6 +9,7 @@ import getPort from 'get-port';
 import { type ChatBackend, startChatBackend } from './chat/server/start-chat-backend';
 import { EXPO_ENVIRONMENT, ROOT_DIRECTORY } from './harness/environment';
 import { createSampleDirectoryMiddleware } from './samples/directory-middleware';
+import { warmBundles } from './warm-bundles';
 
 async function parsePort(text: string): Promise<number> {
   const port = Number(text);
@@ -67,7 +68,10 @@ async function runDevServer(): Promise<void> {
       stdio: ['ignore', 'inherit', 'inherit'],
     },
   );
-  void printAddressWhenReady(`http://localhost:${port}`);
+  const url = `http://localhost:${port}`;
+  printAddressWhenReady(url)
+    .then(() => warmBundles(url))
+    .catch((error: Error) => console.warn(`Workers compile on first use: ${error.message}`));
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
 
   const [exitCode] = await once(expo, 'exit');
