@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useUnloadGuard } from '@/hooks/use-unload-guard';
 
 import { Button, type ButtonProps } from './button';
 import { Dialog, type DialogProps } from './dialog';
@@ -21,6 +22,7 @@ export function FormDialog({
 }: FormDialogProps): ReactElement {
   const { onClose } = dialogProps;
   const [isDiscarding, setIsDiscarding] = useState(false);
+  useUnloadGuard(unsavedInput !== false);
 
   // iOS does not dismiss a modal that is presenting another one, so the question replaces the form.
   if (isDiscarding && unsavedInput) {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import { Modal, type ModalProps, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -17,6 +17,9 @@ interface ModalLayerProps extends Pick<ModalProps, 'visible' | 'onShow' | 'onDis
   onBackdropPress?(): void;
 }
 
+/** Reports to the enclosing modal whether another one covers it. */
+const SetParentCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
+
 /** Covers the window and traps focus. Dialogs and menus are built on it. */
 export function ModalLayer({
   label,
@@ -26,11 +29,20 @@ export function ModalLayer({
   onBackdropPress,
   ...modalProps
 }: ModalLayerProps): ReactElement {
+  const setParentCovered = use(SetParentCoveredContext);
+  const [isCovered, setIsCovered] = useState(false);
   useBrowserBack(onClose);
+
+  useEffect(() => {
+    setParentCovered?.(true);
+    return () => setParentCovered?.(false);
+  }, [setParentCovered]);
+
   return (
     <Modal
       {...modalProps}
       aria-label={label}
+      aria-hidden={isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -48,7 +60,9 @@ export function ModalLayer({
           style={[StyleSheet.absoluteFill, { backgroundColor: backdropColor }]}
         />
         {/* A modal scrolls, so the limit of the bar that opened it does not apply. */}
-        <MaxFontScaleContext value={MAX_FONT_SCALE.body}>{children}</MaxFontScaleContext>
+        <MaxFontScaleContext value={MAX_FONT_SCALE.body}>
+          <SetParentCoveredContext value={setIsCovered}>{children}</SetParentCoveredContext>
+        </MaxFontScaleContext>
       </GestureHandlerRootView>
     </Modal>
   );

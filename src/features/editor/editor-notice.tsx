@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { Banner } from '@/components/banner';
 import { SPACING } from '@/constants/theme';
 import { useHasModelError } from '@/hooks/use-has-model-error';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useStores } from '@/stores/stores-context';
 
 import type { EditorProps } from './editor-props';
@@ -15,6 +16,7 @@ export function EditorNotice(props: EditorProps): ReactElement {
   const { projects, recognition } = useStores();
   const hasSaveFailed = useStore(projects, (state) => state.hasSaveFailed);
   const hasModelError = useHasModelError(props.project.id);
+  const isShort = useIsCompact('height');
 
   if (hasSaveFailed) {
     return (
@@ -30,7 +32,7 @@ export function EditorNotice(props: EditorProps): ReactElement {
     return (
       <Banner
         tone="error"
-        message="Automatic alignment couldn’t start. You can still tap a photo and adjust it."
+        message={`Automatic alignment couldn’t start.${isShort ? '' : ' You can still tap a photo and adjust it.'}`}
         action={{ label: 'Retry', onPress: () => recognition.getState().retryRecognition() }}
         style={styles.notice}
       />
