@@ -56,6 +56,15 @@ async function pressButton(name: string): Promise<void> {
 }
 
 describe('ReviewScreen', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it('accepts no tap until a double tap that opened it has ended', async () => {
+    jest.useFakeTimers();
+    await openReview([{ alignStatus: 'needsReview' }]);
+    expect(await screen.findByLabelText('Photo')).toBeBusy();
+    await waitFor(() => expect(screen.getByLabelText('Photo')).not.toBeBusy());
+  });
+
   it('moves the markers to another face with one tap, and saving resets the rotation', async () => {
     const { getPhotos, getUrl } = await openReview([{ alignStatus: 'auto', rotation: 90 }], {
       query: '?photoId=photo-0',

@@ -12,7 +12,7 @@ const DOUBLE_TAP_TIMEOUT_MS = 350;
 export interface ReviewQueue {
   readonly photos: readonly ProjectPhoto[];
   readonly index: number;
-  /** True just after `finishPhoto`, so that a double tap does not also act on the next photo. */
+  /** True at first and just after `finishPhoto`, so that a double tap does not act on the new photo. */
   readonly isLocked: boolean;
   openIndex(index: number): void;
   /** Opens the next photo, or closes the screen after the last one. */
@@ -34,7 +34,7 @@ export function useReviewQueue(project: Project, requestedPhotoId?: string): Rev
   const [requestedPhoto] = useState(photosById.get(requestedPhotoId ?? ''));
   const [openedIds, setOpenedIds] = useState(new Set(requestedPhoto && [requestedPhoto.id]));
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const [isLocked, setIsLocked] = useState(false);
+  const [isLocked, setIsLocked] = useState(true);
 
   function isQueued({ id, assetId, alignStatus }: ProjectPhoto): boolean {
     if (openedIds.has(id) || availability.get(assetId) === 'missing') return false;
