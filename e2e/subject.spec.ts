@@ -34,6 +34,12 @@ test('the face tapped on the first photo that has one becomes the subject of a n
   expect(project.photos[1]!.anchors![0][0]).toBeCloseTo(x, 2);
   expect(JSON.stringify(project)).not.toMatch(/latitude|gps/);
   expect(await page.evaluate(() => harness.stores.projects.getState().summaries.length)).toBe(1);
+  const editorUrl = page.url();
+  await page.goForward();
+  await expect(page.getByText('No photos selected')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL(editorUrl);
+  await expect(getButton(page, 'Export')).toBeVisible();
   await page.goBack();
   await expect(page).toHaveURL('/');
 });

@@ -1,6 +1,9 @@
-import { Redirect, router, useNavigation, useNavigationContainerRef } from 'expo-router';
+import { router, useNavigation, useNavigationContainerRef } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 
+import { EmptyState } from '@/components/empty-state';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useServices } from '@/services/services-context';
@@ -19,7 +22,7 @@ export function NewProjectSubject(): ReactElement {
   const { projects, selection } = useStores();
   const navigation = useNavigation();
   const navigationContainer = useNavigationContainerRef();
-  const { push } = useNavigate();
+  const { push, dismissTo } = useNavigate();
   const showToast = useShowToast();
   // A copy, because the selection is reset while this screen is still on display.
   const [assets] = useState(() => getSelectedAssets(selection.getState(), null));
@@ -46,7 +49,19 @@ export function NewProjectSubject(): ReactElement {
     selection.getState().resetSelection();
   }
 
-  if (assets.length === 0) return <Redirect href="/picker" />;
+  // The browser's Forward leads here after a project was created. A redirect would break its Back.
+  if (assets.length === 0) {
+    return (
+      <Screen header={<ScreenHeader title="New project" dismissal="back" />}>
+        <EmptyState
+          icon="photos"
+          title="No photos selected"
+          message="Pick your photos first, then choose who or what stays in place."
+          action={{ label: 'Pick photos', onPress: () => dismissTo('/picker') }}
+        />
+      </Screen>
+    );
+  }
   return (
     <SubjectChooser
       assetIds={assets.map(({ id }) => id)}
