@@ -11,6 +11,12 @@ interface RenameProjectDialogProps {
   onClose(): void;
 }
 
+function validateName(name: string): string | null {
+  return name.length > MAX_PROJECT_NAME_LENGTH
+    ? `Use at most ${MAX_PROJECT_NAME_LENGTH} characters. An emoji counts as two or more.`
+    : null;
+}
+
 export function RenameProjectDialog({ project, onClose }: RenameProjectDialogProps): ReactElement {
   const { projects } = useStores();
   const editor = useProjectEditor(project.id);
@@ -25,7 +31,7 @@ export function RenameProjectDialog({ project, onClose }: RenameProjectDialogPro
       title="Rename project"
       label="Name"
       initialValue={project.name}
-      inputProps={{ maxLength: MAX_PROJECT_NAME_LENGTH }}
+      validate={validateName}
       onSubmit={renameProject}
       onClose={onClose}
     />

@@ -46,6 +46,10 @@ test('the menu renames, duplicates and deletes a project', async () => {
   const getNames = () => stores.projects.getState().summaries.map(({ name }) => name);
   expect(screen.getByText(/^2 photos · 0:10 · /)).toBeVisible();
   await selectMenuItem('Puppy year', 'Rename');
+  fireEvent.changeText(screen.getByLabelText('Name'), '🐶'.repeat(41));
+  await pressControl('Save');
+  expect(screen.getByText(/^Use at most 80 characters/)).toBeVisible();
+  expect(getNames()).toEqual(['Puppy year']);
   fireEvent.changeText(screen.getByLabelText('Name'), 'Park days');
   await pressControl('Save');
   await selectMenuItem('Park days', 'Duplicate');
