@@ -25,7 +25,7 @@ interface AccountDetailsProps {
 
 export function AccountDetails({ user, profile }: AccountDetailsProps): ReactElement {
   const services = useServices();
-  const { chatSends } = useStores();
+  const { chatSends, chatSession } = useStores();
   const { authService } = useChatClient();
   const showToast = useShowToast();
   const [isDeleting, setIsDeleting] = useState(false);
@@ -39,7 +39,7 @@ export function AccountDetails({ user, profile }: AccountDetailsProps): ReactEle
     const { sends, discardSend } = chatSends.getState();
     const ownSends = sends.filter(({ senderId }) => senderId === user.id);
     await Promise.all(ownSends.map(({ copyId }) => discardSend(copyId)));
-    await deleteAccount(services);
+    await deleteAccount(services, chatSession.getState().chats ?? []);
     showToast('Your account was deleted.');
   }
 

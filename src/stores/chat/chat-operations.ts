@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import type { SharedCopy } from '@/core/chat/records';
+import type { Chat, SharedCopy } from '@/core/chat/records';
 import { runWithTimeout } from '@/core/chat/run-with-timeout';
 import type { SharedVideoStore } from '@/core/chat/shared-video-store';
 import type { ChatClient } from '@/services/chat-service';
@@ -43,7 +43,7 @@ export async function leaveChat(services: Services, chatId: string): Promise<voi
 }
 
 /** Deletes the user's files while the session can still authorise that, then the account. */
-export async function deleteAccount(services: Services): Promise<void> {
+export async function deleteAccount(services: Services, chats: readonly Chat[]): Promise<void> {
   const { authService, chatService } = requireChatClient(services);
   async function deleteSentVideos(cursor: string | null): Promise<void> {
     const page = await chatService.callFunction('listSentVideos', { cursor });
@@ -51,6 +51,10 @@ export async function deleteAccount(services: Services): Promise<void> {
     if (page.nextCursor) await deleteSentVideos(page.nextCursor);
   }
   await deleteSentVideos(null);
+  // A chat ends with its last member, and the files of former members go with it.
+  for (const { id, memberIds } of chats) {
+    if (memberIds.length === 1) await leaveChat(services, id);
+  }
   await chatService.callFunction('deleteAccount', {});
   await authService.signOut();
 }

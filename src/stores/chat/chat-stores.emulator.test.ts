@@ -127,9 +127,22 @@ it('deletes the file with its copy, its chat or its account', async () => {
 
   await sendVideo();
   expect(await countStored(chatId)).toEqual({ copyCount: 1, fileCount: 1 });
-  await deleteAccount(services);
+  await deleteAccount(services, []);
   expect(await countStored(chatId)).toEqual(emptyCounts);
   expect(session.getState()).toMatchObject({ user: null, chats: undefined });
+});
+
+it('deletes the files of former members with the account of the last member', async () => {
+  const [former, last] = await Promise.all([createDevice(), createDevice()]);
+  const chatId = await insertChat(last.user, former.user);
+  await former.sendVideo(chatId);
+  await leaveChat(former.services, chatId);
+  expect(await countStored(chatId)).toEqual({ copyCount: 1, fileCount: 1 });
+
+  const getChats = () => last.session.getState().chats!;
+  await waitUntil(() => getChats().some(({ memberIds }) => memberIds.length === 1));
+  await deleteAccount(last.services, getChats());
+  expect(await countStored(chatId)).toEqual({ copyCount: 0, fileCount: 0 });
 });
 
 it('opens a chat with 1,000 copies with the same number of reads as one with 30', async () => {
