@@ -1,6 +1,6 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
+import { closeSync, existsSync, mkdirSync, openSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
@@ -28,6 +28,10 @@ export function findMissingChatPrerequisites(): string[] {
     // macOS has a `java` on PATH that only reports the missing runtime.
     ...(spawnSync('java', ['-version']).status === 0 ? [] : ['Java']),
   ];
+}
+
+function readLogLines(path: string): string[] {
+  return existsSync(path) ? readFileSync(path, 'utf8').trim().split('\n') : [];
 }
 
 /** Runs the project in `projectDirectory`. With `dataDirectory`, accounts and chats persist. */
@@ -62,10 +66,13 @@ export async function spawnEmulators(
 
   return {
     async waitUntilReady() {
-      const readLogLines = (): string[] => readFileSync(logPath, 'utf8').trim().split('\n');
-      while (!readLogLines().includes(READY_LINE)) {
+      while (!readLogLines(logPath).includes(READY_LINE)) {
         if (hasExited) {
-          throw new Error(`The Firebase emulators exited.\n${readLogLines().slice(-5).join('\n')}`);
+          // The CLI writes the cause of an unexpected error only to its debug log.
+          const lastLines = [join(projectDirectory, 'firebase-debug.log'), logPath].flatMap(
+            (path) => readLogLines(path).slice(-12),
+          );
+          throw new Error(`The Firebase emulators exited.\n${lastLines.join('\n')}`);
         }
         await setTimeout(POLL_INTERVAL_MS);
       }
