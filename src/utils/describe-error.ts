@@ -11,7 +11,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   photoTooLarge: 'A photo is larger than 250 megapixels.',
   modelUnavailable: 'Automatic alignment couldn’t start. Try again, or place the markers yourself.',
   workerCrashed: 'That stopped unexpectedly. Close other apps or tabs and try again.',
-  storageFull: 'Not enough space. Free up some storage and try again.',
+  storageFull: 'Not enough space. Delete a project or free up some storage, then try again.',
   storageBlocked: 'This browser window can’t store videos. Use a window that isn’t private.',
   shareRefused: 'Your browser won’t share this video. It may be too large, so download it instead.',
   encoderUnsupported: 'This device can’t make a video with these settings.',
