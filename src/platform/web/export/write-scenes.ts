@@ -1,7 +1,7 @@
 import { type Remote, transfer } from 'comlink';
 import pLimit from 'p-limit';
 
-import { throwIfAborted } from '@/core/errors';
+import { rejectOnAbort, throwIfAborted } from '@/core/errors';
 import type { ExportPlan, WriteVideoOptions } from '@/core/export/types';
 
 import type { EncoderApi } from './encoder.worker';
@@ -50,7 +50,10 @@ export async function writeScenes(
       const write = writeStill(startIndex + offset, await renderer.renderStill(scene));
       // Marks a rejection as handled. It is thrown when the write leaves the queue.
       void Promise.allSettled([write]);
-      if (queuedWrites.push(write) > MAX_QUEUED_STILL_COUNT) await queuedWrites.shift();
+      if (queuedWrites.push(write) > MAX_QUEUED_STILL_COUNT) {
+        // Comlink never settles a call to a crashed encoder, and this task holds `renderer`.
+        await rejectOnAbort(queuedWrites.shift()!, signal);
+      }
     }
   }
 
