@@ -1,5 +1,6 @@
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { format } from 'date-fns/format';
 
 import { formatCount } from '../format-count';
@@ -9,6 +10,12 @@ import { DAY_FORMAT } from './signature-text';
 
 /** Every character that a caption can contain. */
 export const CAPTION_CHARACTERS = ' ,0123456789ADFJMNOSabcdefghijklmnopqrstuvwxyz';
+
+/** `differenceInMonths` ends a month on 28 February in leap years too. */
+function countFullMonths(startDay: Date, endDay: Date): number {
+  const monthCount = differenceInCalendarMonths(endDay, startDay);
+  return addMonths(startDay, monthCount) > endDay ? monthCount - 1 : monthCount;
+}
 
 function formatAge(dayCount: number, monthCount: number): string {
   if (dayCount < 14) return formatCount(dayCount, 'day');
@@ -29,6 +36,6 @@ export function formatCaption(
   const dayCount = differenceInCalendarDays(day, startDay);
   if (dayCount < 0) return `${formatCount(-dayCount, 'day')} to go`;
   return kind === 'age'
-    ? formatAge(dayCount, differenceInMonths(day, startDay))
+    ? formatAge(dayCount, countFullMonths(startDay, day))
     : `Day ${dayCount + 1}`;
 }

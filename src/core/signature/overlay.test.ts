@@ -95,6 +95,8 @@ test.each([
   ['age', '2024-03-01T08:00:00', '4 weeks'],
   ['age', '2025-01-30T08:00:00', '11 months'],
   ['age', '2025-01-31T08:00:00', '1 year'],
+  ['age', '2028-02-28T08:00:00', '4 years'],
+  ['age', '2028-02-29T08:00:00', '4 years, 1 month'],
   ['age', '2024-01-29T08:00:00', '2 days to go'],
 ])('the %s caption of %s is %j', (kind, takenAt, expected) => {
   expect(formatCaption(kind, takenAt, '2024-01-31')).toBe(expected);
